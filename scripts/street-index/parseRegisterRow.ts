@@ -46,7 +46,8 @@ function readField(row: RegisterRow, column: Column, pattern: RegExp, expected: 
 }
 
 function readName(row: RegisterRow, column: Column): string {
-  return readField(row, column, /^\P{Cc}+$/u, 'a name without control characters');
+  const name = readField(row, column, /^\P{Cc}+$/u, 'a name without control characters');
+  return name.replace(/\s+/g, ' ');
 }
 
 function readCoordinate(row: RegisterRow, column: keyof typeof COORDINATE_RANGES): number {

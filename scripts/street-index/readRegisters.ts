@@ -2,6 +2,7 @@
 
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { crc32 } from 'node:zlib';
 import { format, isValid, parse } from 'date-fns';
 import { unzipSync } from 'fflate';
 import { parseRegisterCsv, type RegisterContent } from './parseRegisterCsv';
@@ -45,9 +46,20 @@ function isCsvEntry(entryName: string): boolean {
   return /\.csv$/i.test(entryName) && !path.posix.basename(entryName).startsWith('._');
 }
 
+/** fflate neither verifies nor exposes an entry's CRC-32, so this searches the archive for it. */
+function hasMatchingChecksum(archive: Uint8Array, entry: Uint8Array): boolean {
+  const checksum = Buffer.alloc(4);
+  checksum.writeUInt32LE(crc32(entry));
+  return Buffer.from(archive).includes(checksum);
+}
+
 function extractCsvEntries({ name, bytes }: RegisterSource): [string, Uint8Array][] {
   try {
-    return Object.entries(unzipSync(bytes, { filter: entry => isCsvEntry(entry.name) }));
+    const entries = Object.entries(unzipSync(bytes, { filter: entry => isCsvEntry(entry.name) }));
+    if (!entries.every(([, entry]) => hasMatchingChecksum(bytes, entry))) {
+      throw new Error('CRC-32 mismatch');
+    }
+    return entries;
   } catch (cause) {
     throw new Error(`${name} is truncated, corrupt or not a ZIP archive`, { cause });
   }

@@ -79,6 +79,7 @@ describe('a re-saved file', () => {
     ['reordered columns', reverseColumns],
     ['quoted fields', text => text.replace(/[^;\n]+/g, '"$&"')],
     ['padded fields', text => text.replaceAll(';', ' ; ')],
+    ['non-breaking spaces', text => text.replace('ské nám', 'ské\u00a0nám')],
     ['decimal commas', text => text.replaceAll('.00;', ',00;')],
   ])('with %s gives the same result', (_, transform) => {
     expect(parseText(transform(FIXTURE_TEXT))).toEqual(parseText(FIXTURE_TEXT));
@@ -114,6 +115,12 @@ describe('a damaged file', () => {
 describe('an archive', () => {
   test('is rejected when truncated', () => {
     expect(getErrorMessage('a.zip', FIXTURE_ZIP.slice(0, -40))).toContain('a.zip is truncated');
+  });
+
+  test('is rejected when its content fails the checksum', () => {
+    const archive = Buffer.from(zipSync({ 'a.csv': encodeRegister(FIXTURE_TEXT) }, { level: 0 }));
+    archive.write('901', archive.indexOf('900;22'));
+    expect(getErrorMessage('a.zip', archive)).toContain('CRC-32 mismatch');
   });
 
   test('is rejected without a CSV file', () => {
