@@ -1,0 +1,3 @@
+// The operating systems that the adapters distinguish.
+
+export type PhoneOs = 'android' | 'ios';

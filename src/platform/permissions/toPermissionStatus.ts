@@ -1,0 +1,8 @@
+// Maps a status of react-native-permissions to the app's own.
+
+import type { PermissionStatus as LibraryStatus } from 'react-native-permissions';
+import type { PermissionStatus } from '../../services/device/ports';
+
+export function toPermissionStatus(status: LibraryStatus): PermissionStatus {
+  return status === 'limited' ? 'granted' : status;
+}
