@@ -107,5 +107,5 @@ export default defineConfig(
   restrictImports(['platform'], forbidLayers(...UI_LAYERS)),
   restrictLogicImports(['services']),
   restrictLogicImports(['database', 'stores'], 'services'),
-  restrictLogicImports(['domain', 'config'], 'services', 'database', 'stores'),
+  restrictLogicImports(['domain', 'config', 'utils'], 'services', 'database', 'stores'),
 );

@@ -17,7 +17,7 @@ export interface Meter {
 }
 
 export interface Signature {
-  /** SVG path in the coordinates of the pad. */
+  /** SVG path in the coordinates of the bitmap. */
   path: string;
   /** Base64 of 384×128 pixels, 1 bit each, most significant bit leftmost, 1 = black. */
   bitmap: string;
