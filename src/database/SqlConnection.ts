@@ -9,3 +9,8 @@ export interface SqlConnection {
    */
   execute<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
+
+/** Returns `?, ?, ?` for three values. */
+export function createPlaceholders(values: unknown[]): string {
+  return values.map(() => '?').join(', ');
+}
