@@ -1,5 +1,6 @@
 // Small facilities of the phone. `platform/` implements them and `dev/` has fakes.
 
+import type { PermissionStatus } from '../../domain/device';
 import type { Unsubscribe } from '../../domain/types';
 
 export interface Clock {
@@ -18,8 +19,7 @@ export interface AppLifecycle {
 
 export type PermissionName = 'bluetooth' | 'location' | 'notifications';
 
-/** `denied` can be requested; `blocked` needs system settings; only location is `approximate`. */
-export type PermissionStatus = 'granted' | 'approximate' | 'denied' | 'blocked' | 'unavailable';
+export type { PermissionStatus };
 
 export interface Permissions {
   check(name: PermissionName): Promise<PermissionStatus>;

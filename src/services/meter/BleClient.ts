@@ -1,8 +1,9 @@
 // The Bluetooth Low Energy operations that the meter link needs.
 
+import type { BluetoothState } from '../../domain/device';
 import type { ModuleType, Unsubscribe } from '../../domain/types';
 
-export type BluetoothState = 'unknown' | 'on' | 'off' | 'unauthorized' | 'unsupported';
+export type { BluetoothState };
 
 export interface BleDevice {
   deviceId: string;
