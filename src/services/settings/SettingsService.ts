@@ -1,0 +1,41 @@
+// Persists each setting under its own key, so that one corrupt value resets only itself.
+
+import { AppError } from '../../domain/errors';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../../domain/settings';
+import type { Stores } from '../../stores/createStores';
+import type { KeyValueStorage } from '../device/ports';
+
+const KEY_PREFIX = 'settings.';
+
+export class SettingsService {
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly store: Stores['settings'],
+  ) {}
+
+  async load(): Promise<void> {
+    const names = Object.keys(DEFAULT_SETTINGS);
+    const entries = await Promise.all(names.map(async name => [name, await this.readValue(name)]));
+    this.store.setState(settingsSchema.parse(Object.fromEntries(entries)));
+  }
+
+  /** Applies the value at once, and takes it back when it cannot be stored. */
+  async update<Name extends keyof Settings>(name: Name, value: Settings[Name]): Promise<void> {
+    const previousValue = this.store.getState()[name];
+    this.store.setState({ [name]: value });
+    try {
+      await this.storage.setItem(KEY_PREFIX + name, JSON.stringify(value));
+    } catch (cause) {
+      this.store.setState({ [name]: previousValue });
+      throw new AppError('storageFailed', `setting ${name}`, { cause });
+    }
+  }
+
+  private async readValue(name: string): Promise<unknown> {
+    try {
+      return JSON.parse((await this.storage.getItem(KEY_PREFIX + name)) ?? 'null');
+    } catch {
+      return null;
+    }
+  }
+}
