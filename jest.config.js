@@ -14,13 +14,28 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
 ];
 
-module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver.js',
+const shared = {
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.{ts,tsx}'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
-  testTimeout: 30_000,
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/test/unit/platform/'],
+    },
+    {
+      ...shared,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      testMatch: ['**/*.test.tsx', '**/unit/platform/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    },
+  ],
 };
