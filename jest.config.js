@@ -1,3 +1,6 @@
+// Local days and daylight saving are tested in the drivers' time zone.
+process.env.TZ = 'Europe/Prague';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
