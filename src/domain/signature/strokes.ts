@@ -13,54 +13,98 @@ export interface Size {
 /** At least one point. A single point is a dot. */
 export type Stroke = Point[];
 
-/** In points of the pad. Less ink than this is an accidental touch. */
-const MIN_INK_LENGTH = 24;
+interface Range {
+  min: number;
+  max: number;
+}
+
+/** In points of the pad. Strokes that span less than this in total are an accidental touch. */
+const MIN_INK_SPAN = 24;
 
 function getMidpoint(first: Point, second: Point): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
 }
 
-function getStrokeLength(stroke: Stroke): number {
-  return stroke.reduce((length, point, index) => {
-    const previous = stroke[index - 1] ?? point;
-    return length + Math.hypot(point.x - previous.x, point.y - previous.y);
-  }, 0);
+function extendRange(range: Range, value: number): void {
+  if (value < range.min) range.min = value;
+  if (value > range.max) range.max = value;
 }
 
+/** A quadratic curve turns before it reaches a `control` that lies beyond both its ends. */
+function extendRangeByCurve(range: Range, start: number, control: number, end: number): void {
+  extendRange(range, end);
+  if ((control - start) * (control - end) <= 0) return;
+  const turnParameter = (control - start) / (2 * control - start - end);
+  extendRange(range, start + (control - start) * turnParameter);
+}
+
+/** The bounding box of the smoothed strokes. */
+function measureInk(strokes: Stroke[]): { center: Point } & Size {
+  const x = { min: Infinity, max: -Infinity };
+  const y = { min: Infinity, max: -Infinity };
+  for (const stroke of strokes) {
+    extendRange(x, stroke[0]!.x);
+    extendRange(y, stroke[0]!.y);
+    forEachCurve(stroke, (start, control, end) => {
+      extendRangeByCurve(x, start.x, control.x, end.x);
+      extendRangeByCurve(y, start.y, control.y, end.y);
+    });
+  }
+  const center = { x: (x.min + x.max) / 2, y: (y.min + y.max) / 2 };
+  return { center, width: x.max - x.min, height: y.max - y.min };
+}
+
+/** Measures spans, not path lengths, because the jitter of a resting finger adds up to a length. */
 export function hasEnoughInk(strokes: Stroke[]): boolean {
-  return strokes.reduce((length, stroke) => length + getStrokeLength(stroke), 0) >= MIN_INK_LENGTH;
+  const boxes = strokes.map(stroke => measureInk([stroke]));
+  return boxes.reduce((span, box) => span + Math.hypot(box.width, box.height), 0) >= MIN_INK_SPAN;
 }
 
-/** Keeps the parts of `stroke` inside the pad. Each part ends on the edge where it left. */
+function isOnPad({ x, y }: Point, pad: Size): boolean {
+  return x >= 0 && x <= pad.width && y >= 0 && y <= pad.height;
+}
+
+/** Returns the fraction of the way from `inside` to `outside` that lies within 0 to `limit`. */
+function getInsideFraction(inside: number, outside: number, limit: number): number {
+  const edge = Math.min(Math.max(outside, 0), limit);
+  return edge === outside ? 1 : (edge - inside) / (outside - inside);
+}
+
+function getEdgeCrossing(inside: Point, outside: Point, pad: Size): Point {
+  const fraction = Math.min(
+    getInsideFraction(inside.x, outside.x, pad.width),
+    getInsideFraction(inside.y, outside.y, pad.height),
+  );
+  return {
+    x: inside.x + (outside.x - inside.x) * fraction,
+    y: inside.y + (outside.y - inside.y) * fraction,
+  };
+}
+
+/** Keeps the parts of `stroke` inside the pad, each cut where it crosses the edge. */
 export function clipStroke(stroke: Stroke, pad: Size): Stroke[] {
   const parts: Stroke[] = [];
-  let wasInside = false;
-  for (const point of stroke) {
-    const x = Math.min(Math.max(point.x, 0), pad.width);
-    const y = Math.min(Math.max(point.y, 0), pad.height);
-    const isInside = x === point.x && y === point.y;
-    if (isInside && !wasInside) parts.push([]);
-    if (isInside || wasInside) parts.at(-1)?.push({ x, y });
-    wasInside = isInside;
-  }
+  stroke.forEach((point, index) => {
+    const previous = stroke[index - 1];
+    const isInside = isOnPad(point, pad);
+    if (previous && isOnPad(previous, pad)) {
+      parts.at(-1)?.push(isInside ? point : getEdgeCrossing(previous, point, pad));
+    } else if (isInside) {
+      parts.push(previous ? [getEdgeCrossing(point, previous, pad), point] : [point]);
+    }
+  });
   return parts;
 }
 
 /** Scales and centres the ink inside `area`, keeping its aspect ratio and a `margin`. */
 export function fitStrokes(strokes: Stroke[], area: Size, margin: number): Stroke[] {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of strokes.flat()) {
-    if (x < left) left = x;
-    if (x > right) right = x;
-    if (y < top) top = y;
-    if (y > bottom) bottom = y;
-  }
+  const ink = measureInk(strokes);
   const scale = Math.min(
-    (area.width - 2 * margin) / Math.max(right - left, 1),
-    (area.height - 2 * margin) / Math.max(bottom - top, 1),
+    (area.width - 2 * margin) / Math.max(ink.width, 1),
+    (area.height - 2 * margin) / Math.max(ink.height, 1),
   );
-  const offsetX = (area.width - (left + right) * scale) / 2;
-  const offsetY = (area.height - (top + bottom) * scale) / 2;
+  const offsetX = area.width / 2 - ink.center.x * scale;
+  const offsetY = area.height / 2 - ink.center.y * scale;
   return strokes.map(stroke =>
     stroke.map(({ x, y }) => ({ x: x * scale + offsetX, y: y * scale + offsetY })),
   );
