@@ -3,7 +3,7 @@
 import { formatAddress, formatCoordinates, normalizeAddress } from '../../domain/address';
 import type { ReceiptOptions } from '../../domain/settings';
 import { wrapText } from '../../domain/text';
-import type { Shift, Signature, TripEndpoint } from '../../domain/types';
+import type { Address, Shift, Signature, TripEndpoint } from '../../domain/types';
 import { PRINTER_LINE_WIDTH, toPrinterText } from '../meter/protocol/printerText';
 
 export interface ReceiptSource {
@@ -18,6 +18,12 @@ export interface ReceiptContent {
   signatureBitmap: string | null;
 }
 
+/** Transliteration can lengthen a field, so the fields are trimmed after it. */
+function formatPrintableAddress({ street, houseNumber }: Address): string {
+  const address = { street: toPrinterText(street), houseNumber: toPrinterText(houseNumber) };
+  return formatAddress(normalizeAddress(address));
+}
+
 function formatEndpoint(
   label: string,
   { address, coordinates }: ReceiptSource['trip']['pickup'],
@@ -25,11 +31,7 @@ function formatEndpoint(
 ): string[] {
   const position = options.printGps && coordinates ? [`GPS ${formatCoordinates(coordinates)}`] : [];
   if (!options.printAddress) return position.length > 0 ? [label, ...position] : [];
-  return [
-    label,
-    address ? formatAddress(normalizeAddress(address)) : 'adresa neznámá',
-    ...position,
-  ];
+  return [label, address ? formatPrintableAddress(address) : 'adresa neznámá', ...position];
 }
 
 export function formatDriverLines({ driverName, meterDriverId }: ReceiptSource['shift']): string[] {
