@@ -23,5 +23,7 @@ export const PAYMENT_RESULT_GRACE_MS = 1_500;
 export const PAYMENT_QUERY_TIMEOUT_MS = 20_000;
 
 export const STORAGE_RETRY_INTERVAL_MS = 2_000;
+/** Minimum pause before the outbox and the trip log are tried again after a failure. */
+export const BACKLOG_RETRY_INTERVAL_MS = 2_000;
 /** Taps on the meter controls are ignored for this long after a state change. */
 export const TAP_GUARD_MS = 600;

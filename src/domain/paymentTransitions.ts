@@ -4,7 +4,7 @@
 import type { Payment, PaymentNotice, PaymentResult } from './types';
 
 function getApprovalNotice(payment: Payment, isExpected: boolean): PaymentNotice | null {
-  if (payment.status === 'approved') return null;
+  if (payment.status === 'approved') return payment.notice;
   if (payment.status !== 'pending') return 'approvedAfterFailure';
   return isExpected ? null : 'approved';
 }

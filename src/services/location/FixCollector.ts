@@ -42,8 +42,14 @@ export class FixCollector {
 
   private handleFix(fix: LocationFix): void {
     const { clock } = this.context;
-    const takenAt = clock.getMonotonicTime() - (clock.getTime() - fix.time);
+    const now = clock.getMonotonicTime();
+    const takenAt = now - (clock.getTime() - fix.time);
     for (const request of this.requests) {
+      // The timeout does not fire while the system has paused the app's timers.
+      if (now > request.requestedAt + LOCATION_TIMEOUT_MS) {
+        this.finish(request);
+        continue;
+      }
       if (takenAt < request.requestedAt - MAX_FIX_AGE_MS) continue;
       if (fix.accuracyM < (request.bestFix?.accuracyM ?? Infinity)) request.bestFix = fix;
       if (fix.accuracyM <= SUFFICIENT_ACCURACY_M) this.finish(request);

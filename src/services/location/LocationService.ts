@@ -7,6 +7,7 @@ import { addressSchema, normalizeAddress } from '../../domain/address';
 import { AppError } from '../../domain/errors';
 import type { TripTransition } from '../../domain/reconciliation';
 import type { Address, Coordinates, EndpointKind } from '../../domain/types';
+import { isPrintJobActive } from '../../stores/activityStores';
 import type { MeterSynchronizer } from '../meter/MeterSynchronizer';
 import { retryWrite } from '../retryWrite';
 import type { ServiceContext } from '../ServiceContext';
@@ -20,6 +21,8 @@ interface TapFix {
   /** On the meter's clock. */
   time: number;
   fix: Promise<LocationFix | null>;
+  /** The command got no confirmation, though the meter may have executed it. */
+  hasFailed: boolean;
 }
 
 export class LocationService {
@@ -36,8 +39,10 @@ export class LocationService {
   }
 
   /** Takes the position at a tap, so that it is right even when the confirmation comes late. */
-  requestFixForTap(kind: EndpointKind, meterTime: number): void {
-    this.tapFixes.set(kind, { time: meterTime, fix: this.collector.requestFix() });
+  requestFixForTap(kind: EndpointKind, meterTime: number, confirmation: Promise<void>): void {
+    const tap = { time: meterTime, fix: this.collector.requestFix(), hasFailed: false };
+    this.tapFixes.set(kind, tap);
+    confirmation.catch(() => (tap.hasFailed = true));
   }
 
   async waitForCaptures(tripId: string): Promise<void> {
@@ -55,23 +60,30 @@ export class LocationService {
     const address = addressSchema.parse(input);
     await this.context.database.write(async sql => {
       const trip = await getTrip(sql, tripId);
-      if (trip.state === 'printed') throw new AppError('tripAlreadyPrinted', `trip ${tripId}`);
+      if (trip.state === 'printed' || this.isPrintingReceipt(tripId)) {
+        throw new AppError('tripAlreadyPrinted', `trip ${tripId}`);
+      }
       await saveEndpoint(sql, tripId, kind, { ...trip[kind], address, isEdited: true });
       await addOutboxEntry(sql, tripId, kind);
     });
     this.synchronizer.requestFlush();
   }
 
+  private isPrintingReceipt(tripId: string): boolean {
+    const { job } = this.context.stores.print.getState();
+    return job?.tripId === tripId && job.document === 'receipt' && isPrintJobActive(job);
+  }
+
   /** A past transition gets the fix of its own tap or none, never the present position. */
   private handleTransition(transition: TripTransition & { ageMs: number }): void {
     const tap = this.tapFixes.get(transition.kind);
     const delaySinceTapMs = transition.time - (tap?.time ?? Infinity);
-    if (tap && delaySinceTapMs >= 0 && delaySinceTapMs <= TAP_MATCH_WINDOW_MS) {
-      this.tapFixes.delete(transition.kind);
-      this.startCapture(transition, tap.fix);
-    } else if (transition.ageMs <= MAX_FIX_AGE_MS) {
-      this.startCapture(transition, this.collector.requestFix());
-    }
+    const isLive = transition.ageMs <= MAX_FIX_AGE_MS;
+    const followsTap = tap && delaySinceTapMs >= 0 && delaySinceTapMs <= TAP_MATCH_WINDOW_MS;
+    if (followsTap) this.tapFixes.delete(transition.kind);
+    // After a failed tap, a live transition may come from the meter's key, further down the road.
+    if (followsTap && !(isLive && tap.hasFailed)) this.startCapture(transition, tap.fix);
+    else if (isLive) this.startCapture(transition, this.collector.requestFix());
   }
 
   private startCapture(transition: TripTransition, pendingFix: Promise<LocationFix | null>): void {

@@ -5,7 +5,7 @@ import {
   RECONNECT_INTERVAL_MS,
   STALE_STATUS_AGE_MS,
 } from '../../config/timeouts';
-import { AppError } from '../../domain/errors';
+import { AppError, getErrorCode } from '../../domain/errors';
 import type { MeterStatus } from '../../domain/meterStatus';
 import type { Meter } from '../../domain/types';
 import { INITIAL_METER_STATE, type MeterStore } from '../../stores/meterStore';
@@ -79,7 +79,13 @@ export class MeterConnection {
 
   async send<Sent extends Command>(command: Sent, options?: SendOptions): Promise<ResultOf<Sent>> {
     if (!this.isEstablished || !this.transport) throw new AppError('notConnected', command.name);
-    return this.transport.send(command, options);
+    try {
+      return await this.transport.send(command, options);
+    } catch (error) {
+      // Fare ticks postpone the heartbeat, even on a link that no longer carries commands.
+      if (getErrorCode(error) === 'meterNotResponding') void this.sendHeartbeat();
+      throw error;
+    }
   }
 
   private async connect(meter: Meter, connectedTransport?: MeterTransport): Promise<void> {

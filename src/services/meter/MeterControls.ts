@@ -39,7 +39,7 @@ export class MeterControls {
     if (state !== 'free') throw new AppError('wrongState', `startTrip in state ${state}`);
     const command = { name: 'startTrip', revision, tariff } as const;
     const confirmation = this.send('start', command, status => status.currentTrip !== null);
-    this.location.requestFixForTap('pickup', time);
+    this.location.requestFixForTap('pickup', time, confirmation);
     await confirmation;
   }
 
@@ -60,7 +60,7 @@ export class MeterControls {
       { name: 'stopTrip', trip },
       status => status.state === 'payment' || !isSameTrip(status.currentTrip, trip),
     );
-    this.location.requestFixForTap('destination', this.connection.getStatus().time);
+    this.location.requestFixForTap('destination', this.connection.getStatus().time, confirmation);
     await confirmation;
   }
 

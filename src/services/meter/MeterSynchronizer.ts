@@ -1,5 +1,6 @@
 // Reconciles each meter status, then works off the backlog: the outbox and unread log entries.
 
+import { BACKLOG_RETRY_INTERVAL_MS } from '../../config/timeouts';
 import type { Database } from '../../database/Database';
 import { getLogCursor, recordConnection } from '../../database/meters';
 import { deleteOutboxEntry, findNextOutboxEntry } from '../../database/outbox';
@@ -23,7 +24,9 @@ export class MeterSynchronizer {
   private meterId: string | null = null;
   /** Null forces the next status to be reconciled. */
   private reconciledRevision: number | null = null;
-  private hasFailedBacklog = false;
+  private backlogTaskCount = 0;
+  /** On the monotonic clock. `Infinity` while no backlog task has failed. */
+  private backlogRetryAt = Infinity;
 
   readonly onTransition = this.transitions.subscribe;
 
@@ -43,7 +46,7 @@ export class MeterSynchronizer {
     });
   }
 
-  /** Sends the outbox in the background. After a failure, the next status starts it again. */
+  /** Sends the outbox in the background. After a failure, a later status starts it again. */
   requestFlush(): void {
     this.flushOutbox().catch(() => undefined);
   }
@@ -60,9 +63,9 @@ export class MeterSynchronizer {
 
   private async handleStatus(meterId: string, status: MeterStatus): Promise<void> {
     const isFareTick = status.revision === this.reconciledRevision;
-    if (isFareTick && !this.hasFailedBacklog) return;
+    if (isFareTick && !this.isBacklogRetryDue()) return;
     this.reconciledRevision = status.revision;
-    this.hasFailedBacklog = false;
+    this.backlogRetryAt = Infinity;
     try {
       if (!isFareTick) await this.reconcile({ meterId, status, logEntry: null });
     } catch {
@@ -73,6 +76,12 @@ export class MeterSynchronizer {
     this.readLog().catch(() => undefined);
   }
 
+  /** A backlog task's own ACK is a status, which must not start the next retry. */
+  private isBacklogRetryDue(): boolean {
+    const now = this.dependencies.clock.getMonotonicTime();
+    return this.backlogTaskCount === 0 && now >= this.backlogRetryAt;
+  }
+
   private async reconcile(report: MeterReport): Promise<void> {
     const transitions = await reconcileStatus(this.database, report, this.dependencies.createId);
     for (const transition of transitions) {
@@ -81,12 +90,16 @@ export class MeterSynchronizer {
   }
 
   private runBacklogTask(task: (meterId: string) => Promise<void>): Promise<void> {
+    this.backlogTaskCount++;
     return this.backlogQueue.run(async () => {
       try {
         if (this.meterId) await task(this.meterId);
       } catch (error) {
-        this.hasFailedBacklog = true;
+        const now = this.dependencies.clock.getMonotonicTime();
+        this.backlogRetryAt = now + BACKLOG_RETRY_INTERVAL_MS;
         throw error;
+      } finally {
+        this.backlogTaskCount--;
       }
     });
   }

@@ -69,7 +69,7 @@ export class PairingService {
       const meter = await this.saveMeter(module, firmware, status);
       report({ step: 'done' });
       this.transport = null;
-      this.connection.start(meter, transport);
+      this.startConnection(meter, transport);
     } catch (error) {
       report({ failure: { code: getErrorCode(error) } });
     } finally {
@@ -107,11 +107,14 @@ export class PairingService {
 
   /** Disconnects the candidate and returns to the meter that was paired before, if any. */
   private endAttempt(): void {
-    const { stores, stopSignal } = this.context;
     this.transport?.close();
     this.transport = null;
-    const { meter } = stores.session.getState();
-    if (meter && !stopSignal.aborted) this.connection.start(meter);
+    const { meter } = this.context.stores.session.getState();
+    if (meter) this.startConnection(meter);
+  }
+
+  private startConnection(meter: Meter, transport?: MeterTransport): void {
+    if (!this.context.stopSignal.aborted) this.connection.start(meter, transport);
   }
 
   private saveMeter(module: NearbyModule, firmware: string, status: MeterStatus): Promise<Meter> {

@@ -7,6 +7,7 @@ import {
 } from '../../config/timeouts';
 import {
   clearPaymentNotice,
+  findPayment,
   findPaymentWithNotice,
   findPendingPayment,
 } from '../../database/payments';
@@ -113,12 +114,15 @@ export class PaymentService {
     const { clock, database, paymentApps, stopSignal } = this.context;
     this.awaitedPaymentId = id;
     try {
+      const wasPending = (await database.read(sql => findPayment(sql, id)))?.status === 'pending';
       const query = paymentApps[method].queryApproval(id).catch(() => null);
       const approval = await raceTimeout(clock, query, PAYMENT_QUERY_TIMEOUT_MS, stopSignal);
       if (approval && approval !== TIMED_OUT) await this.applyResult(method, approval);
       await this.collectResults();
       const payment = await database.write(sql => recordAnswer(sql, id, wasApproved));
-      if (payment.status === 'approved') this.completeApproval(payment);
+      // A repeated answer finds the payment decided, and its receipt already requested.
+      if (wasPending && payment.status === 'approved') this.completeApproval(payment);
+      else this.collaborators.synchronizer.requestFlush();
     } finally {
       this.endActivity();
     }
