@@ -34,6 +34,7 @@ export class FakePaymentApp implements PaymentAppWithSignIn {
   private readonly resultEvents = new Emitter();
   /** Survives the death of Fiakr's process, like the native store. */
   private results: PaymentResult[] = [];
+  private readonly outcomes = new Map<PaymentRequest, FakeOutcome>();
   readonly onResult = this.resultEvents.subscribe;
   readonly requests: PaymentRequest[] = [];
   readonly charges: PaymentRequest[] = [];
@@ -55,9 +56,11 @@ export class FakePaymentApp implements PaymentAppWithSignIn {
 
   async startPayment(request: PaymentRequest): Promise<void> {
     if (this.availability !== 'available') throw new Error(`Payment app is ${this.availability}`);
-    const { isCharged, result } = OUTCOMES[this.nextOutcome];
+    const outcome = this.nextOutcome;
+    const { isCharged, result } = OUTCOMES[outcome];
     this.requests.push(request);
     this.visit(() => {
+      this.outcomes.set(request, outcome);
       if (isCharged) this.charges.push(request);
       const failureMessage = result?.status === 'declined' ? this.declineMessage : undefined;
       if (result) this.deliverResult({ ...result, failureMessage, reference: request.reference });
@@ -66,6 +69,11 @@ export class FakePaymentApp implements PaymentAppWithSignIn {
 
   async openSignIn(): Promise<void> {
     this.visit(() => undefined);
+  }
+
+  /** Undefined while the payment app is still working on `request`. */
+  getOutcome(request: PaymentRequest): FakeOutcome | undefined {
+    return this.outcomes.get(request);
   }
 
   deliverResult(result: PaymentResult): void {

@@ -1,9 +1,10 @@
 // Real SQLite through sql.js, with the restrictions of the phone's driver.
 
-import type { Database } from 'sql.js';
+import type { Database, Statement } from 'sql.js';
 import type { SqlConnection, SqlValue } from '../../src/database/SqlConnection';
 
 export class SqlJsConnection implements SqlConnection {
+  private statementCache: Map<string, Statement> | null = null;
   /** Runs before each statement. Throwing from it fails the statement. */
   onStatement: ((statement: string) => void) | null = null;
 
@@ -16,15 +17,23 @@ export class SqlJsConnection implements SqlConnection {
     );
     if (invalidIndex >= 0) throw new TypeError(`Parameter ${invalidIndex} cannot be bound`);
     this.onStatement?.(statement);
-    const prepared = this.database.prepare(statement);
+    const prepared = this.statementCache?.get(statement) ?? this.database.prepare(statement);
+    this.statementCache?.set(statement, prepared);
     try {
       prepared.bind(parameters);
       const rows: Row[] = [];
       while (prepared.step()) rows.push(prepared.getAsObject() as Row);
       return rows;
     } finally {
-      prepared.free();
+      if (this.statementCache) prepared.reset();
+      else prepared.free();
     }
+  }
+
+  /** Speeds up long simulations. `database.export()` frees the cached statements, so avoid it. */
+  enableFastMode(): void {
+    this.statementCache = new Map();
+    this.database.run('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
   }
 
   /** Makes every COMMIT fail as on a full disk, until called with false. */

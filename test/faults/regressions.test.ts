@@ -1,0 +1,101 @@
+// One test for each defect that the fault simulation or its review has found.
+
+import { applyPaymentResult } from '../../src/domain/paymentTransitions';
+import { createHarness, createHarnessOnShift } from '../support/serviceHarness';
+import { SimulatedDriver } from './simulation/SimulatedDriver';
+import { SimulatedTaxi } from './simulation/SimulatedTaxi';
+import { listAllTrips } from './simulation/invariants';
+
+test('a full disk does not turn the backlog into a retry loop without a pause', async () => {
+  const harness = await createHarnessOnShift();
+  await harness.driveToPayment();
+  // An unsent address and an unread log entry: each one's ACK could restart the other.
+  harness.meter.faults.add('command', { kind: 'lose' }, 1);
+  harness.meter.core.closeTrip();
+  harness.meter.core.startTrip();
+  await harness.settle();
+  harness.sql.setDiskFull(true);
+  harness.receivedCommands.length = 0;
+
+  await harness.clock.advance(60_000);
+
+  expect(harness.getReceivedCommands('setEndpoint').length).toBeLessThanOrEqual(30);
+});
+
+test('a link that only carries fare ticks is replaced after a command times out', async () => {
+  const harness = await createHarnessOnShift();
+  await harness.startTrip();
+  const { connectCount } = harness.phone.ble;
+  harness.meter.faults.add('command', { kind: 'lose' });
+
+  await expect(harness.stopTrip()).rejects.toThrow('meterNotResponding');
+  await harness.clock.advance(16_000);
+
+  expect(harness.phone.ble.connectCount).toBe(connectCount + 1);
+});
+
+test('a first fix that arrives minutes late, while timers are paused, is not the pickup', async () => {
+  const taxi = await SimulatedTaxi.create();
+  const driver = new SimulatedDriver(taxi);
+  taxi.phone.location.firstFixDelayMs = 120_000;
+  taxi.launch();
+  await taxi.clock.advance(2_000);
+  for (const name of ['logIn', 'startTrip']) {
+    driver.tapFirst(name);
+    await taxi.clock.advance(2_000);
+  }
+
+  taxi.app.clock.pause();
+  await taxi.clock.advance(130_000);
+
+  const [trip] = await listAllTrips(taxi);
+  expect(trip.pickup.coordinates).toBeNull();
+});
+
+test('a repeated answer to "Was the card payment approved?" prints no second receipt', async () => {
+  const harness = await createHarnessOnShift();
+  const { payments } = harness.services;
+  harness.phone.paymentApps.bank_mpos.nextOutcome = 'chargedNoResult';
+  await harness.payByCard(await harness.driveToPayment());
+  const payment = await payments.findPendingPayment();
+
+  await harness.perform(payments.answerPendingPayment(payment, true));
+  await harness.perform(payments.answerPendingPayment(payment, true));
+
+  expect(harness.meter.printer.papers).toHaveLength(1);
+});
+
+test('the notice of a second charge survives the payment app confirming that charge', () => {
+  const payment = { id: 'second', status: 'approved', statusSource: 'driver', notice: 'approved' };
+
+  const confirmed = applyPaymentResult(payment, { reference: 'second', status: 'approved' }, false);
+
+  expect(confirmed.notice).toBe('approved');
+});
+
+test('the active shift appears although the read after its commit failed', async () => {
+  const harness = await createHarness();
+  await harness.pair();
+  harness.sql.onStatement = statement => {
+    if (!statement.includes('FROM meters WHERE is_paired')) return;
+    harness.sql.onStatement = null;
+    throw new Error('disk I/O error');
+  };
+
+  await harness.logIn();
+  await harness.clock.advance(3_000);
+
+  expect(harness.getShift()?.state).toBe('active');
+});
+
+test('services that stop while a pairing is being saved do not reconnect', async () => {
+  const harness = await createHarness();
+  harness.stores.pairing.subscribe(({ attempt }) => {
+    if (attempt?.step === 'save') void harness.stopApp();
+  });
+
+  await harness.pair();
+  await harness.clock.advance(10_000);
+
+  expect(harness.meter.isConnected).toBe(false);
+});
