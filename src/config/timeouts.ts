@@ -15,7 +15,7 @@ export const ADVERTISEMENT_EXPIRY_MS = 8_000;
 export const LOCATION_TIMEOUT_MS = 10_000;
 /** A fix taken earlier than this before the request is ignored. */
 export const MAX_FIX_AGE_MS = 3_000;
-/** A trip start or end belongs to a tap this long before it: one heartbeat and three attempts. */
+/** A trip start or end belongs to a tap this long before it, which covers three attempts. */
 export const TAP_MATCH_WINDOW_MS = 20_000;
 
 /** Time that a payment app's result gets to arrive after Fiakr returns to the foreground. */

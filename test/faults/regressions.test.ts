@@ -6,6 +6,10 @@ import { SimulatedDriver } from './simulation/SimulatedDriver';
 import { SimulatedTaxi } from './simulation/SimulatedTaxi';
 import { listAllTrips } from './simulation/invariants';
 
+function failPairedMeterRead(statement: string): void {
+  if (statement.includes('FROM meters WHERE is_paired')) throw new Error('disk I/O error');
+}
+
 test('a full disk does not turn the backlog into a retry loop without a pause', async () => {
   const harness = await createHarnessOnShift();
   await harness.driveToPayment();
@@ -76,13 +80,10 @@ test('the notice of a second charge survives the payment app confirming that cha
 test('the active shift appears although the read after its commit failed', async () => {
   const harness = await createHarness();
   await harness.pair();
-  harness.sql.onStatement = statement => {
-    if (!statement.includes('FROM meters WHERE is_paired')) return;
-    harness.sql.onStatement = null;
-    throw new Error('disk I/O error');
-  };
+  harness.sql.onStatement = failPairedMeterRead;
 
   await harness.logIn();
+  harness.sql.onStatement = null;
   await harness.clock.advance(3_000);
 
   expect(harness.getShift()?.state).toBe('active');
@@ -98,4 +99,49 @@ test('services that stop while a pairing is being saved do not reconnect', async
   await harness.clock.advance(10_000);
 
   expect(harness.meter.isConnected).toBe(false);
+});
+
+test('a cancelled pairing returns to the paired meter although reading it back failed', async () => {
+  const harness = await createHarness();
+  const { pairing } = harness.services;
+  harness.sql.onStatement = statement => {
+    if (statement === 'COMMIT') harness.sql.onStatement = failPairedMeterRead;
+  };
+  await harness.pair();
+
+  void pairing.pair(harness.otherMeter.module);
+  pairing.dismiss();
+  harness.sql.onStatement = null;
+  await harness.clock.advance(5_000);
+
+  expect(harness.getLink()).toBe('connected');
+});
+
+test('a tap on a long-silent link does not give its position to an earlier trip', async () => {
+  const harness = await createHarnessOnShift();
+  harness.phone.ble.lossReportDelayMs = Infinity;
+  harness.meter.drop();
+  harness.meter.core.startTrip();
+  await harness.clock.advance(17_000);
+
+  harness.services.controls.startTrip(1).catch(() => undefined);
+  await harness.restoreLink();
+
+  expect(await harness.listTrips()).toMatchObject([{ pickup: { coordinates: null } }]);
+});
+
+test('a tap just after one trip replaced another on the screen does not stop the new one', async () => {
+  const harness = await createHarnessOnShift();
+  const { core } = harness.meter;
+  await harness.startTrip();
+  await harness.dropLink();
+  core.stopTrip();
+  core.closeTrip();
+  core.startTrip();
+  harness.meter.restore();
+  await harness.waitUntil(() => harness.getLink() === 'connected');
+
+  await expect(harness.stopTrip()).rejects.toThrow('wrongState');
+
+  expect(core.memory.state).toBe('occupied');
 });

@@ -72,6 +72,13 @@ export class MeterConnection {
     return status;
   }
 
+  /** Estimates the meter's clock from the last status, which is old on a silent link. */
+  getMeterTime(): number {
+    const statusAgeMs = this.clock.getMonotonicTime() - this.store.getState().statusReceivedAt;
+    // The meter counts whole seconds, and the estimate must not be ahead of it.
+    return this.getStatus().time + Math.floor(statusAgeMs / 1000) * 1000;
+  }
+
   async readStatus(): Promise<MeterStatus> {
     await this.send({ name: 'readStatus' });
     return this.getStatus();

@@ -1,5 +1,6 @@
 // The driver's commands. None changes stored state: the meter's status does, through reconciliation.
 
+import { TAP_GUARD_MS } from '../../config/timeouts';
 import { AppError } from '../../domain/errors';
 import { isSameTrip, type MeterStatus, type MeterTrip } from '../../domain/meterStatus';
 import type { ControlAction } from '../../stores/activityStores';
@@ -9,11 +10,21 @@ import type { MeterConnection } from './MeterConnection';
 import type { Command } from './protocol/messages';
 
 export class MeterControls {
+  /** When the previous trip left the screen, on the monotonic clock. */
+  private previousTripHiddenAt = -Infinity;
+
   constructor(
     private readonly context: ServiceContext,
     private readonly connection: MeterConnection,
     private readonly location: LocationService,
-  ) {}
+  ) {
+    context.stores.meter.subscribe(({ status }, previous) => {
+      const previousTrip = previous.status?.currentTrip;
+      if (previousTrip && !isSameTrip(previousTrip, status?.currentTrip ?? null)) {
+        this.previousTripHiddenAt = context.clock.getMonotonicTime();
+      }
+    });
+  }
 
   async logIn(meterDriverId: number, pin: string): Promise<void> {
     const { revision, session } = this.connection.getStatus();
@@ -34,12 +45,12 @@ export class MeterControls {
   }
 
   async startTrip(tariff: number): Promise<void> {
-    const { revision, session, state, time } = this.connection.getStatus();
+    const { revision, session, state } = this.connection.getStatus();
     if (!session) throw new AppError('notLoggedIn');
     if (state !== 'free') throw new AppError('wrongState', `startTrip in state ${state}`);
     const command = { name: 'startTrip', revision, tariff } as const;
     const confirmation = this.send('start', command, status => status.currentTrip !== null);
-    this.location.requestFixForTap('pickup', time, confirmation);
+    this.location.requestFixForTap('pickup', this.connection.getMeterTime(), confirmation);
     await confirmation;
   }
 
@@ -60,7 +71,7 @@ export class MeterControls {
       { name: 'stopTrip', trip },
       status => status.state === 'payment' || !isSameTrip(status.currentTrip, trip),
     );
-    this.location.requestFixForTap('destination', this.connection.getStatus().time, confirmation);
+    this.location.requestFixForTap('destination', this.connection.getMeterTime(), confirmation);
     await confirmation;
   }
 
@@ -78,6 +89,9 @@ export class MeterControls {
   private getTripTarget(): { revision: number; trip: MeterTrip } {
     const { revision, currentTrip } = this.connection.getStatus();
     if (!currentTrip) throw new AppError('wrongState', 'no trip is in progress');
+    if (this.context.clock.getMonotonicTime() - this.previousTripHiddenAt < TAP_GUARD_MS) {
+      throw new AppError('wrongState', 'the tap was aimed at the previous trip');
+    }
     return { revision, trip: currentTrip };
   }
 

@@ -69,6 +69,8 @@ export class PairingService {
       const meter = await this.saveMeter(module, firmware, status);
       report({ step: 'done' });
       this.transport = null;
+      // `endAttempt` relies on this store, whose own reload can fail or lag.
+      stores.session.setState({ meter });
       this.startConnection(meter, transport);
     } catch (error) {
       report({ failure: { code: getErrorCode(error) } });
@@ -91,6 +93,7 @@ export class PairingService {
       const meter = await findPairedMeter(sql);
       if (meter) await this.releaseMeter(sql, meter);
     });
+    this.context.stores.session.setState({ meter: null, shift: null });
     this.connection.stop();
   }
 
