@@ -10,7 +10,5 @@ export interface SqlConnection {
   execute<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
-/** Returns `?, ?, ?` for three values. */
-export function createPlaceholders(values: unknown[]): string {
-  return values.map(() => '?').join(', ');
-}
+/** The right side of `IN` for a list of any length, bound as one JSON array. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';

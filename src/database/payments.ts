@@ -1,7 +1,7 @@
 // The `payments` table.
 
 import type { Payment } from '../domain/types';
-import type { SqlConnection } from './SqlConnection';
+import { JSON_LIST, type SqlConnection } from './SqlConnection';
 
 const SELECT_PAYMENTS = `
   SELECT id, trip_id AS tripId, method, amount_minor AS amountMinor, status,
@@ -20,8 +20,7 @@ export async function listPaymentsOfTrips(
   tripIds: string[],
 ): Promise<Map<string, Payment[]>> {
   const payments = await sql.execute<Payment>(
-    `${SELECT_PAYMENTS} WHERE trip_id IN (SELECT value FROM json_each(?))
-     ORDER BY trip_id, attempt_no`,
+    `${SELECT_PAYMENTS} WHERE trip_id IN ${JSON_LIST} ORDER BY trip_id, attempt_no`,
     [JSON.stringify(tripIds)],
   );
   const paymentsByTripId = new Map(tripIds.map(id => [id, [] as Payment[]]));

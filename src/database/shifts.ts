@@ -1,7 +1,7 @@
 // The `shifts` table.
 
 import type { Shift } from '../domain/types';
-import { createPlaceholders, type SqlConnection } from './SqlConnection';
+import { JSON_LIST, type SqlConnection } from './SqlConnection';
 
 const SELECT_SHIFTS = `
   SELECT id, meter_id AS meterId, driver_id AS driverId, driver_name AS driverName,
@@ -27,8 +27,8 @@ export function findShiftsToReconcile(
 ): Promise<Shift[]> {
   return sql.execute(
     `${SELECT_SHIFTS} WHERE state = 'active'
-     UNION ${SELECT_SHIFTS} WHERE meter_id = ? AND started_at IN (${createPlaceholders(loginTimes)})`,
-    [meterId, ...loginTimes],
+     UNION ${SELECT_SHIFTS} WHERE meter_id = ? AND started_at IN ${JSON_LIST}`,
+    [meterId, JSON.stringify(loginTimes)],
   );
 }
 

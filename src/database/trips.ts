@@ -3,7 +3,7 @@
 import type { TripKey } from '../domain/meterStatus';
 import type { EndpointKind, MeteredTrip, TripEndpoint, TripWithPayments } from '../domain/types';
 import { listPaymentsOfTrips } from './payments';
-import { createPlaceholders, type SqlConnection, type SqlValue } from './SqlConnection';
+import { JSON_LIST, type SqlConnection, type SqlValue } from './SqlConnection';
 
 const COLUMN_PREFIXES = { pickup: 'pickup', destination: 'dest' } as const;
 
@@ -86,8 +86,8 @@ export function findTripsToReconcile(
 ): Promise<MeteredTrip[]> {
   const select = `SELECT ${METERED_COLUMNS} FROM trips WHERE meter_id = ?`;
   return sql.execute(
-    `${select} AND settlement IS NULL UNION ${select} AND start_at IN (${createPlaceholders(keys)})`,
-    [meterId, meterId, ...keys.map(key => key.startedAt)],
+    `${select} AND settlement IS NULL UNION ${select} AND start_at IN ${JSON_LIST}`,
+    [meterId, meterId, JSON.stringify(keys.map(key => key.startedAt))],
   );
 }
 
