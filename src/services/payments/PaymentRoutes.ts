@@ -9,10 +9,12 @@ export type RouteAvailability = PaymentAppAvailability | 'signedOut';
 export class PaymentRoutes {
   constructor(private readonly context: ServiceContext) {}
 
-  async getAvailability(method: CardMethod): Promise<RouteAvailability> {
-    const { paymentApps, stores } = this.context;
-    const availability = await paymentApps[method].getAvailability();
-    const isSignedOut = method === 'provider2' && !stores.settings.getState().provider2SignedIn;
+  async getAvailability(
+    method: CardMethod,
+    isProviderSignedIn = this.context.stores.settings.getState().provider2SignedIn,
+  ): Promise<RouteAvailability> {
+    const availability = await this.context.paymentApps[method].getAvailability();
+    const isSignedOut = method === 'provider2' && !isProviderSignedIn;
     return availability === 'available' && isSignedOut ? 'signedOut' : availability;
   }
 
