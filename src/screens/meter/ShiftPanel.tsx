@@ -1,0 +1,123 @@
+// The control panel during a shift.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { LinkProblemNotice } from '../../components/ConnectionNotices';
+import { Header } from '../../components/Header';
+import { LogOutIcon } from '../../components/icons';
+import { LinkBadge } from '../../components/LinkBadge';
+import { ErrorNotice } from '../../components/Notice';
+import { RouteCard } from '../../components/RouteCard';
+import { Screen } from '../../components/Screen';
+import { StatTiles } from '../../components/StatTiles';
+import { Text } from '../../components/Text';
+import { useAppStore, useDependencies, useServices } from '../../context/RuntimeContext';
+import { getSettlingPayment, sumTrips } from '../../domain/tripPayments';
+import type { Shift, TripWithPayments } from '../../domain/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormats } from '../../hooks/useFormats';
+import { useMeterAction } from '../../hooks/useMeterAction';
+import { useScreenSize } from '../../hooks/useScreenSize';
+import { useShiftDetail } from '../../hooks/useShiftDetail';
+import { getDriverName } from '../../locales/names';
+import { AwaitingMeterNotice } from '../payment/AwaitingMeterNotice';
+import { LastTripCard } from './LastTripCard';
+import { LiveFareCard, LiveTripStats } from './LiveFigures';
+import { PendingPaymentNotice } from './PendingPaymentNotice';
+import { TripControls } from './TripControls';
+import { useOpenPayment } from './useOpenPayment';
+
+function ShiftTotals({ trips }: { trips: TripWithPayments[] }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormats();
+  const totals = sumTrips(trips);
+  return (
+    <StatTiles
+      stats={[
+        { label: t('stats.trips'), value: String(totals.tripCount) },
+        { label: t('stats.cash'), value: formatMoney(totals.cashMinor) },
+        { label: t('stats.card'), value: formatMoney(totals.cardMinor) },
+      ]}
+    />
+  );
+}
+
+function useWakeLockWhileFocused(): void {
+  const { wakeLock } = useDependencies();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) return wakeLock.acquire();
+  }, [isFocused, wakeLock]);
+}
+
+export function ShiftPanel({ shift }: { shift: Shift }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormats();
+  const { controls } = useServices();
+  const navigation = useAppNavigation();
+  const { isNarrow } = useScreenSize();
+  const action = useMeterAction();
+  const state = useAppStore('meter', ({ status }) => status?.state);
+  const isLost = useAppStore('meter', ({ link }) => link === 'lost');
+  const pending = useAppStore('control', control => control.pending);
+  const storageFailure = useAppStore('storage', storage => storage.failure);
+  const trips = useShiftDetail(shift.id).data?.trips;
+
+  const newestTrip = trips?.[0];
+  const isOnTrip = state !== undefined && state !== 'free';
+  const openTrip = newestTrip?.settlement === null && state !== 'free' ? newestTrip : undefined;
+  const payment = openTrip && getSettlingPayment(openTrip.payments);
+  const isToPay = state === 'payment' && openTrip?.endAt && !payment;
+  useOpenPayment(isToPay ? openTrip.id : undefined);
+  useWakeLockWhileFocused();
+
+  const logOut = () =>
+    action.run(async () => {
+      await controls.logOut();
+      navigation.navigate('ShiftSummary', { shiftId: shift.id });
+    });
+
+  const header = (
+    <Header
+      isTab
+      title={getDriverName(t, shift)}
+      subtitle={t('meter.onShiftSince', { time: formatTime(shift.startedAt) })}
+      leading={!isNarrow && <Avatar name={shift.driverName} />}
+      badge={<LinkBadge />}
+    />
+  );
+  const footer = (
+    <>
+      <ErrorNotice code={action.errorCode} />
+      <TripControls action={action} trip={openTrip} />
+    </>
+  );
+  const isLoggingOut = pending?.action === 'logOut';
+  return (
+    <Screen header={header} footer={footer}>
+      <LiveFareCard />
+      {isOnTrip ? <LiveTripStats /> : <ShiftTotals trips={trips ?? []} />}
+      {openTrip && <RouteCard trip={openTrip} detail="time" />}
+      {!isOnTrip && newestTrip?.settlement && <LastTripCard trip={newestTrip} />}
+      <Button
+        variant="quiet"
+        icon={LogOutIcon}
+        label={isLoggingOut && pending.isRetrying ? t('common.retrying') : t('meter.logOut')}
+        isBusy={isLoggingOut}
+        onPress={logOut}
+      />
+      {isLost && state === 'occupied' && (
+        <Text variant="detail" color="secondaryText" isCentered>
+          {t('banner.keepsCounting')}
+        </Text>
+      )}
+      {payment && <AwaitingMeterNotice payment={payment} />}
+      <PendingPaymentNotice />
+      <LinkProblemNotice />
+      {storageFailure && <ErrorNotice code={storageFailure} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+// The buttons that start, pause, resume and stop a trip.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button';
+import { BanknoteIcon, PauseIcon, PlayIcon, SquareIcon } from '../../components/icons';
+import { useAppStore, useServices } from '../../context/RuntimeContext';
+import { getSettlingPayment } from '../../domain/tripPayments';
+import type { TripWithPayments } from '../../domain/types';
+import type { Action } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useScreenSize } from '../../hooks/useScreenSize';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { spacing } from '../../theme/theme';
+import { TariffPicker } from './TariffPicker';
+
+interface Props {
+  action: Action;
+  /** The stored record of the meter's current trip. */
+  trip: TripWithPayments | undefined;
+}
+
+export function TripControls({ action, trip }: Props) {
+  const { t } = useTranslation();
+  const { controls } = useServices();
+  const navigation = useAppNavigation();
+  const { isNarrow } = useScreenSize();
+  const state = useAppStore('meter', ({ status }) => status?.state);
+  const isConnected = useAppStore('meter', ({ link }) => link === 'connected');
+  const tariffs = useAppStore('meter', meter => meter.tariffs);
+  const lastTariff = useAppStore('meter', ({ status }) => status?.lastTrip?.tariff);
+  const pending = useAppStore('control', control => control.pending);
+  const [chosenTariff, setChosenTariff] = useState<number>();
+  const isFocused = useIsFocused();
+  const isGuarded = useTapGuard(`${state} ${isFocused}`);
+
+  function getCommandProps(
+    name: 'start' | 'pause' | 'resume' | 'stop',
+    send: () => Promise<void>,
+  ): ButtonProps {
+    const isBusy = pending?.action === name;
+    return {
+      label: isBusy && pending.isRetrying ? t('common.retrying') : t(`meter.${name}`),
+      isLarge: true,
+      isBusy,
+      isDisabled: !isConnected || pending !== null,
+      isGuarded,
+      onPress: () => action.run(send),
+    };
+  }
+
+  if (state === 'payment') {
+    const isPaid = trip && getSettlingPayment(trip.payments);
+    return (
+      <Button
+        isLarge
+        icon={BanknoteIcon}
+        label={t(isPaid ? 'meter.showPayment' : 'meter.takePayment')}
+        isDisabled={!trip}
+        isGuarded={isGuarded}
+        onPress={() => trip && navigation.navigate('Payment', { tripId: trip.id })}
+      />
+    );
+  }
+
+  if (state === 'occupied' || state === 'stopped') {
+    const toggle =
+      state === 'occupied'
+        ? { icon: PauseIcon, ...getCommandProps('pause', () => controls.pauseTrip()) }
+        : { icon: PlayIcon, ...getCommandProps('resume', () => controls.resumeTrip()) };
+    return (
+      <View style={styles.row}>
+        <Button {...toggle} variant="secondary" style={isNarrow ? styles.wide : styles.narrow} />
+        <Button
+          {...getCommandProps('stop', () => controls.stopTrip())}
+          icon={SquareIcon}
+          style={styles.wide}
+        />
+      </View>
+    );
+  }
+
+  const tariff =
+    tariffs.find(({ number }) => number === (chosenTariff ?? lastTariff)) ?? tariffs[0];
+  const startTrip = async () => {
+    if (tariff) await controls.startTrip(tariff.number);
+    setChosenTariff(undefined);
+  };
+  return (
+    <>
+      {tariffs.length > 0 && (
+        <TariffPicker
+          tariffs={tariffs}
+          selectedNumber={tariff?.number}
+          onSelect={setChosenTariff}
+        />
+      )}
+      <Button {...getCommandProps('start', startTrip)} icon={PlayIcon} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.s },
+  narrow: { flex: 2 },
+  wide: { flex: 3 },
+});
