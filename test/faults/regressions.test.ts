@@ -145,3 +145,21 @@ test('a tap just after one trip replaced another on the screen does not stop the
 
   expect(core.memory.state).toBe('occupied');
 });
+
+test('transitions during a blocked command do not queue one outbox attempt each', async () => {
+  const harness = await createHarnessOnShift();
+  const { core, faults } = harness.meter;
+  faults.add('answer', { kind: 'lose' }, 1);
+  core.startTrip();
+  await harness.settle();
+  for (let pauseCount = 0; pauseCount < 10; pauseCount++) {
+    core.pauseTrip();
+    core.resumeTrip();
+  }
+  await harness.settle();
+  harness.sql.setDiskFull(true);
+
+  await harness.clock.advance(5_000);
+
+  expect(harness.getExecutedCommands('setEndpoint').length).toBeLessThanOrEqual(3);
+});

@@ -18,13 +18,15 @@ import { reconcileStatus, type MeterReport } from './reconcileStatus';
 /** Rejections that no later attempt can change. */
 const FINAL_REJECTIONS: ErrorCode[] = ['unknownTrip', 'wrongState', 'unsupportedCommand'];
 
+type BacklogTask = 'sendOutbox' | 'readLog';
+
 export class MeterSynchronizer {
   private readonly transitions = new Emitter<TripTransition & { ageMs: number }>();
   private readonly backlogQueue = new SerialQueue();
+  private readonly waitingTasks = new Set<BacklogTask>();
   private meterId: string | null = null;
   /** Null forces the next status to be reconciled. */
   private reconciledRevision: number | null = null;
-  private backlogTaskCount = 0;
   /** On the monotonic clock. `Infinity` while no backlog task has failed. */
   private backlogRetryAt = Infinity;
 
@@ -41,14 +43,12 @@ export class MeterSynchronizer {
 
   /** Resolves when the meter has acknowledged every outbox entry. */
   flushOutbox(): Promise<void> {
-    return this.runBacklogTask(async meterId => {
-      while (await this.sendNextOutboxEntry(meterId));
-    });
+    return this.runBacklogTask('sendOutbox');
   }
 
   /** Sends the outbox in the background. After a failure, a later status starts it again. */
   requestFlush(): void {
-    this.flushOutbox().catch(() => undefined);
+    this.requestBacklogTask('sendOutbox');
   }
 
   private handleAccepted(meterId: string, firmware: string): void {
@@ -63,7 +63,8 @@ export class MeterSynchronizer {
 
   private async handleStatus(meterId: string, status: MeterStatus): Promise<void> {
     const isFareTick = status.revision === this.reconciledRevision;
-    if (isFareTick && !this.isBacklogRetryDue()) return;
+    // The ACK of a failing task is a status too, so a retry without this pause would loop.
+    if (isFareTick && this.dependencies.clock.getMonotonicTime() < this.backlogRetryAt) return;
     this.reconciledRevision = status.revision;
     this.backlogRetryAt = Infinity;
     try {
@@ -73,13 +74,7 @@ export class MeterSynchronizer {
       return;
     }
     this.requestFlush();
-    this.readLog().catch(() => undefined);
-  }
-
-  /** A backlog task's own ACK is a status, which must not start the next retry. */
-  private isBacklogRetryDue(): boolean {
-    const now = this.dependencies.clock.getMonotonicTime();
-    return this.backlogTaskCount === 0 && now >= this.backlogRetryAt;
+    this.requestBacklogTask('readLog');
   }
 
   private async reconcile(report: MeterReport): Promise<void> {
@@ -89,31 +84,39 @@ export class MeterSynchronizer {
     }
   }
 
-  private runBacklogTask(task: (meterId: string) => Promise<void>): Promise<void> {
-    this.backlogTaskCount++;
+  /** A task that is already waiting will also do the work of this request. */
+  private requestBacklogTask(task: BacklogTask): void {
+    if (!this.waitingTasks.has(task)) this.runBacklogTask(task).catch(() => undefined);
+  }
+
+  private runBacklogTask(task: BacklogTask): Promise<void> {
+    this.waitingTasks.add(task);
     return this.backlogQueue.run(async () => {
+      this.waitingTasks.delete(task);
+      if (!this.meterId) return;
       try {
-        if (this.meterId) await task(this.meterId);
+        if (task === 'readLog') await this.readNextLogEntry(this.meterId);
+        else await this.sendOutbox(this.meterId);
       } catch (error) {
         const now = this.dependencies.clock.getMonotonicTime();
         this.backlogRetryAt = now + BACKLOG_RETRY_INTERVAL_MS;
         throw error;
-      } finally {
-        this.backlogTaskCount--;
       }
     });
   }
 
   /** Reads one entry per task, so that a long log does not delay the outbox. */
-  private readLog(): Promise<void> {
-    return this.runBacklogTask(async meterId => {
-      const after = await this.database.read(sql => getLogCursor(sql, meterId));
-      if (isSameTrip(after, this.connection.getStatus().lastTrip)) return;
-      const logEntry = await this.connection.send({ name: 'readTripLog', after });
-      if (!logEntry) return;
-      await this.reconcile({ meterId, status: this.connection.getStatus(), logEntry });
-      this.readLog().catch(() => undefined);
-    });
+  private async readNextLogEntry(meterId: string): Promise<void> {
+    const after = await this.database.read(sql => getLogCursor(sql, meterId));
+    if (isSameTrip(after, this.connection.getStatus().lastTrip)) return;
+    const logEntry = await this.connection.send({ name: 'readTripLog', after });
+    if (!logEntry) return;
+    await this.reconcile({ meterId, status: this.connection.getStatus(), logEntry });
+    this.requestBacklogTask('readLog');
+  }
+
+  private async sendOutbox(meterId: string): Promise<void> {
+    while (await this.sendNextOutboxEntry(meterId));
   }
 
   /** Returns false when the outbox is empty. */

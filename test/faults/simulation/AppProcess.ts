@@ -66,7 +66,8 @@ export class AppProcess {
     this.pendingCallCount++;
     call()
       .catch(error => {
-        if (getErrorCode(error) === 'unexpected') this.taxi.report(`a call threw ${error.stack}`);
+        if (getErrorCode(error) === 'unexpected')
+          this.taxi.report(`5: a call threw ${error.stack}`);
       })
       .finally(() => this.pendingCallCount--);
   }

@@ -94,7 +94,7 @@ export class SimulatedTaxi {
   }
 
   report(violation: string): void {
-    this.violations.push(`${this.clock.getMonotonicTime()} ms: ${violation}`);
+    this.violations.push(`${violation}, at ${this.clock.getMonotonicTime()} ms`);
   }
 
   createId(): string {

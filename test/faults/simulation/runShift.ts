@@ -75,8 +75,12 @@ async function finishShift(taxi: SimulatedTaxi, driver: SimulatedDriver): Promis
   );
 }
 
+function checkMonitor({ violations }: SimulatedTaxi): void {
+  assert.ok(violations.length === 0, violations[0]);
+}
+
 async function checkRecords(taxi: SimulatedTaxi, driver: SimulatedDriver, monitor: ShiftMonitor) {
-  assert.deepEqual(taxi.violations, [], taxi.violations[0]);
+  checkMonitor(taxi);
   const trips = await invariants.listAllTrips(taxi);
   await invariants.checkTrips(taxi, trips);
   invariants.checkEndpoints(taxi, trips);
@@ -97,7 +101,10 @@ export async function runShift(setup: Partial<TaxiSetup>, steps: Step[], totals 
     await taxi.clock.advance(2_000);
     const idleListenerCount = taxi.app.listenerCount;
 
-    for (const step of steps) await runner.run(step);
+    for (const step of steps) {
+      await runner.run(step);
+      checkMonitor(taxi);
+    }
     runner.endFaults();
     await taxi.clock.advance(TAP_INTERVAL_MS);
     driver.tapFirst('pair');
