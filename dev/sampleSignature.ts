@@ -1,28 +1,51 @@
 // A handwritten-looking signature for demo drivers, tests and benchmarks.
 
-import type { Stroke } from '../src/domain/signature/strokes';
+import type { Point, Stroke } from '../src/domain/signature/strokes';
 
-function createStroke(pointCount: number, getPoint: (t: number) => [number, number]): Stroke {
-  return Array.from({ length: pointCount }, (_, index) => {
-    const [x, y] = getPoint(index / (pointCount - 1));
+/** The points that the pen passes through, as `x,y` on a pad of 350×200 points. */
+const PEN_PATHS = [
+  '34,84 52,62 72,56 72,84 58,132 40,160 26,152 36,130 66,116 84,112',
+  '88,134 100,96 114,56 118,62 120,98 126,132 132,124 146,80 160,50',
+  '176,106 163,108 156,124 164,132 176,120 176,107 184,111 192,106 194,120 198,132 208,116 ' +
+    '212,104 220,109 238,105 225,111 220,127 229,130 240,108 239,128 248,128 266,94 276,60 ' +
+    '268,66 260,100 255,132 262,114 278,104 278,113 265,119 276,132 298,124 326,98',
+  '234,90 246,78',
+  '92,158 150,149 230,145 306,148',
+];
+
+function parsePenPath(path: string): Point[] {
+  return path.split(' ').map(pair => {
+    const [x = 0, y = 0] = pair.split(',').map(Number);
     return { x, y };
   });
 }
 
-/** An initial, a row of loops and an underline, on a pad of 350×200 points. */
+/** Evaluates the Catmull-Rom spline through `anchors` at a fractional index. */
+function interpolate(anchors: Point[], position: number): Point {
+  const index = Math.floor(position);
+  const t = position - index;
+  const getAnchor = (offset: number) =>
+    anchors[Math.min(Math.max(index + offset, 0), anchors.length - 1)]!;
+  const getCoordinate = (axis: 'x' | 'y') => {
+    const [a, b, c, d] = [
+      getAnchor(-1)[axis],
+      getAnchor(0)[axis],
+      getAnchor(1)[axis],
+      getAnchor(2)[axis],
+    ];
+    return b + (t / 2) * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)));
+  };
+  return { x: getCoordinate('x'), y: getCoordinate('y') };
+}
+
+/** The strokes hold at least `pointCount` points in all, and only a few more. */
 export function createSampleStrokes(pointCount = 300): Stroke[] {
-  const initial = createStroke(Math.ceil(pointCount * 0.3), t => {
-    const height = 46 * Math.sin(t * 3.4 * Math.PI - 0.6);
-    return [34 + 72 * t + 15 * Math.cos(t * 3.4 * Math.PI) + 0.3 * height, 98 - height];
+  const penPaths = PEN_PATHS.map(parsePenPath);
+  const anchorCount = penPaths.flat().length;
+  return penPaths.map(anchors => {
+    const length = Math.max(Math.ceil((pointCount * anchors.length) / anchorCount), 2);
+    return Array.from({ length }, (_, index) =>
+      interpolate(anchors, (index * (anchors.length - 1)) / (length - 1)),
+    );
   });
-  const loops = createStroke(Math.floor(pointCount * 0.6), t => {
-    const angle = t * 11 * Math.PI;
-    const height = (13 + 36 * Math.exp(-(((t - 0.82) * 13) ** 2))) * (1 - Math.cos(angle));
-    return [124 + 176 * t + 11 * Math.sin(angle) + 0.25 * height, 130 - height * 0.85];
-  });
-  const underline = createStroke(Math.max(pointCount - initial.length - loops.length, 2), t => [
-    84 + 232 * t,
-    156 - 22 * t + 13 * t * t,
-  ]);
-  return [initial, loops, underline];
 }

@@ -7,6 +7,7 @@ import type { UserActions } from '../scenarios/Scenario';
 const CONTROL_SELECTOR =
   'input, [role=button], [role=radio], [role=switch], [role=tab], [role=img]';
 const POLL_STEP_MS = 50;
+const EFFECT_DELAY_MS = 20;
 const MAX_POLL_COUNT = 400;
 /** Browsers accept pointer capture only for an active pointer, which the mouse always is. */
 const MOUSE_POINTER = { pointerId: 1, pointerType: 'mouse', isPrimary: true, bubbles: true };
@@ -68,6 +69,9 @@ export function createUserActions(clock: VirtualClock): UserActions {
       );
     },
     async tap(label) {
+      await findControl(label);
+      // react-native-web enables a press handler in an effect, after the element looks enabled.
+      await new Promise(resolve => setTimeout(resolve, EFFECT_DELAY_MS));
       (await findControl(label)).click();
       await clock.advance(0);
     },

@@ -68,6 +68,10 @@ createRoot(document.getElementById('panel')!).render(
   <SimulatorPanel simulation={simulation} scenarioName={scenarioName} />,
 );
 
-await scenario?.play({ ...stage, ...createUserActions(clock), t: runtime.i18n.t });
+// A scenario reads labels in the stored language, which start-up loads.
+await clock.advance(0);
+await scenario
+  ?.play({ ...stage, ...createUserActions(clock), t: runtime.i18n.t })
+  .catch(console.error);
 document.body.dataset.ready = 'true';
 if (!scenario?.isFrozen) void followRealTime(clock);

@@ -41,7 +41,7 @@ function denyPermission(
 }
 
 export const CONNECT_SCENARIOS: Scenarios = {
-  connect: { seed: seedDrivers, play: ({ see }) => see('Meter 9C07') },
+  'first-launch': { play: ({ see }) => see('Meter 9C07') },
   'connect-scanning': { ...defineScan(t => t('connect.scanning'), removeMeters), isFrozen: true },
   'connect-none-found': defineScan(t => t('connect.noneFound'), removeMeters),
   'connect-scan-failed': defineScan(

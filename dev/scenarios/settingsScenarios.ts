@@ -49,6 +49,13 @@ export const SETTINGS_SCENARIOS: Scenarios = {
     t('pairedMeter.repair'),
     'Meter 9C07',
   ]),
+  'settings-switch-meter': defineRoute(seedShift, t => [
+    t('tabs.Settings'),
+    'Meter 4F21',
+    t('pairedMeter.repair'),
+    'Meter 9C07',
+    t('pairing.switchTitle'),
+  ]),
   'settings-payment-route': defineRoute(seedShift, t => [
     t('tabs.Settings'),
     t('settings.paymentRoute'),

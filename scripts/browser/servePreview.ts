@@ -22,7 +22,7 @@ export async function servePreview(
     configFile: CONFIG_FILE,
     logLevel: 'error',
     mode,
-    build: { outDir: outputDirectory, emptyOutDir: true },
+    build: { outDir: outputDirectory, emptyOutDir: true, minify: false },
     preview: { host: '127.0.0.1', port: 0 },
   } as const;
   await vite.build(config);

@@ -49,7 +49,7 @@ async function main(): Promise<void> {
           capturedNames.add(name);
           if (problems.length > 0) throw new Error(problems.join('; '));
         } catch (error) {
-          console.error(`${variantName} ${name}: ${String(error)}`);
+          console.error(`${variantName} ${name}: ${String(error).split('\n')[0]}`);
           process.exitCode = 1;
         }
       }

@@ -1,6 +1,8 @@
 // Asks before an action.
 
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -35,12 +37,18 @@ export function ConfirmSheet({
       <Text variant="paragraph" color="secondaryText">
         {hint}
       </Text>
-      <Button
-        variant={isDestructive ? 'danger' : 'primary'}
-        label={confirmLabel}
-        onPress={confirm}
-      />
-      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      <View style={styles.buttons}>
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={confirm}
+        />
+        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.s, marginTop: spacing.s },
+});

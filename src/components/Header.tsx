@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useBanner, type Banner } from '../hooks/useBanner';
+import { useScreenSize } from '../hooks/useScreenSize';
 import { FIXED_BAR_MAX_FONT_SCALE, radii, sizes, spacing, type ColorName } from '../theme/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -22,26 +23,69 @@ interface Props {
   badge?: ReactNode;
   /** Stays beside the banner, so it needs a background of its own. */
   action?: ReactNode;
+  /** The banner's second line, in place of the title. */
+  bannerHint?: string;
 }
 
-function getBannerColors(banner: Banner): { foreground: ColorName; background: ColorName } {
+const TEXT_PROPS = { maxFontSizeMultiplier: FIXED_BAR_MAX_FONT_SCALE };
+
+function getColors(banner: Banner | null): { foreground: ColorName; background: ColorName } {
+  if (!banner) return { foreground: 'accent', background: 'background' };
   return banner.isUrgent
     ? { foreground: 'onSolid', background: 'danger' }
     : { foreground: 'warning', background: 'warningTint' };
 }
 
-export function Header({ title, subtitle, isTab, leading, badge, action }: Props) {
+function Titles({ title, subtitle, isTab }: Pick<Props, 'title' | 'subtitle' | 'isTab'>) {
+  const singleLineVariant = isTab ? 'title' : 'heading';
+  return (
+    <View style={styles.titles}>
+      <Text
+        role="heading"
+        variant={subtitle ? 'strong' : singleLineVariant}
+        numberOfLines={1}
+        {...TEXT_PROPS}
+      >
+        {title}
+      </Text>
+      {subtitle && (
+        <Text variant="detail" color="secondaryText" numberOfLines={1} {...TEXT_PROPS}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function BannerText({ banner, context }: { banner: Banner; context: string }) {
+  const textProps = { ...TEXT_PROPS, color: getColors(banner).foreground };
+  return (
+    <View style={styles.titles}>
+      <Text role="heading" variant="banner" numberOfLines={2} {...textProps}>
+        {banner.message}
+      </Text>
+      <Text variant="caption" numberOfLines={1} {...textProps}>
+        {context}
+      </Text>
+    </View>
+  );
+}
+
+export function Header({ leading, badge, action, bannerHint, ...titles }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const { isNarrow } = useScreenSize();
   const banner = useBanner();
-  const { foreground, background } = banner
-    ? getBannerColors(banner)
-    : ({ foreground: 'text', background: 'background' } as const);
-  const hasSecondLine = Boolean(banner ?? subtitle);
-  const singleLineVariant = isTab ? 'title' : 'heading';
-  const textProps = { maxFontSizeMultiplier: FIXED_BAR_MAX_FONT_SCALE };
-  const bannerIcon = banner?.source === 'storage' ? HardDriveIcon : BluetoothOffIcon;
+  const { foreground, background } = getColors(banner);
+  const { isTab, title } = titles;
+  const bannerIcon = !isNarrow && (
+    <Icon
+      source={banner?.source === 'storage' ? HardDriveIcon : BluetoothOffIcon}
+      color={foreground}
+      size={24}
+    />
+  );
 
   return (
     <View
@@ -52,32 +96,16 @@ export function Header({ title, subtitle, isTab, leading, badge, action }: Props
         <IconButton
           icon={ChevronLeftIcon}
           label={t('common.back')}
-          color={banner ? foreground : 'accent'}
+          color={foreground}
           onPress={navigation.goBack}
         />
       )}
-      {isTab && (banner ? <Icon source={bannerIcon} color={foreground} size={24} /> : leading)}
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant={hasSecondLine ? 'strong' : singleLineVariant}
-          color={foreground}
-          numberOfLines={1}
-          {...textProps}
-        >
-          {title}
-        </Text>
-        {hasSecondLine && (
-          <Text
-            variant={banner ? 'label' : 'detail'}
-            color={banner ? foreground : 'secondaryText'}
-            numberOfLines={banner ? 2 : 1}
-            {...textProps}
-          >
-            {banner?.message ?? subtitle}
-          </Text>
-        )}
-      </View>
+      {isTab && (banner ? bannerIcon : leading)}
+      {banner ? (
+        <BannerText banner={banner} context={bannerHint ?? title} />
+      ) : (
+        <Titles {...titles} />
+      )}
       {!banner && badge}
       {action}
     </View>

@@ -36,7 +36,7 @@ export function Notice({ tone, title, hint, icon = TONE_ICONS[tone], action }: P
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon source={icon} color={foreground} size={21} />
       <View style={styles.body}>
-        <Text variant="strong" {...textProps}>
+        <Text variant="strong" {...textProps} color={tone === 'neutral' ? 'text' : foreground}>
           {title}
         </Text>
         {hint && (

@@ -11,7 +11,7 @@ import { spacing } from '../theme/theme';
 import { SignatureBitmap } from './SignatureImage';
 import { Text } from './Text';
 
-const MAX_PAPER_WIDTH = 320;
+const MAX_PAPER_WIDTH = 390;
 /** In em, with a margin over the 0.6 of both platforms' monospaced fonts. */
 const CHARACTER_WIDTH = 0.61;
 

@@ -29,13 +29,23 @@ export function Screen({ header, footer, isList, children }: Props) {
         ) : (
           <ScrollView
             tabIndex={0}
+            style={styles.content}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentStyle, styles.stack]}
           >
             {children}
           </ScrollView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footerFrame}
+            contentContainerStyle={styles.footer}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -50,7 +60,10 @@ export const contentStyle = {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  content: { flex: 1, flexBasis: 0, minHeight: 72 },
   stack: { gap: spacing.m },
+  // Scrolls only when large text and the keyboard leave it too little height.
+  footerFrame: { flexGrow: 0, flexShrink: 1 },
   footer: {
     gap: spacing.s,
     paddingHorizontal: spacing.screen,

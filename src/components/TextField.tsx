@@ -7,7 +7,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { en } from '../locales/en';
-import { fonts, radii, sizes } from '../theme/theme';
+import { fonts, radii, sizes, spacing } from '../theme/theme';
 import { Text } from './Text';
 
 interface Props<Input extends FieldValues, Output> extends TextInputProps {
@@ -74,7 +74,7 @@ export function TextField<Input extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: 6, marginBottom: spacing.xs },
   input: {
     minHeight: sizes.button,
     paddingHorizontal: 14,

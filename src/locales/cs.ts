@@ -111,6 +111,8 @@ export const cs = {
     success: 'Taxametr je spárovaný',
     successHint: 'Příště se k němu Fiakr připojí sám.',
     chooseAnother: 'Vybrat jiný taxametr',
+    switchTitle: 'Přejít na jiný taxametr?',
+    switchConfirm: 'Změnit taxametr',
   },
   compatibility: {
     firmwareTooOld: {
@@ -151,7 +153,7 @@ export const cs = {
     noDriver: 'Bez řidiče',
     noShift: 'Mimo směnu',
     logInTitle: 'Směnu začnete přihlášením',
-    logInHint: 'Vyberte své jméno a zadejte PIN k taxametru.',
+    logInHint: 'Stačí váš PIN k taxametru.',
     unpairedTitle: 'Žádný spárovaný taxametr',
     unpairedHint: 'Spárujte telefon s taxametrem ve voze a můžete jezdit.',
     pair: 'Připojit taxametr',
@@ -161,7 +163,8 @@ export const cs = {
     resume: 'Jet dál',
     stop: 'Ukončit',
     takePayment: 'Přijmout platbu',
-    showPayment: 'Zobrazit platbu',
+    closingTrip: 'Uzavírám jízdu…',
+    tariffRates: '{{boarding}} + {{perKilometre}}/km + {{perMinute}}/min',
     logOut: 'Odhlásit se',
     lastTrip: 'Poslední jízda · {{amount}}',
     printed: 'vytištěno',

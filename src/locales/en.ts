@@ -111,6 +111,8 @@ export const en = {
     success: 'Meter paired',
     successHint: 'From now on Fiakr connects to it by itself.',
     chooseAnother: 'Choose another meter',
+    switchTitle: 'Switch to another meter?',
+    switchConfirm: 'Switch meter',
   },
   compatibility: {
     firmwareTooOld: {
@@ -151,7 +153,7 @@ export const en = {
     noDriver: 'No driver',
     noShift: 'Not on shift',
     logInTitle: 'Log in to start your shift',
-    logInHint: 'Choose your name and enter your meter PIN.',
+    logInHint: 'You need your meter PIN.',
     unpairedTitle: 'No meter paired',
     unpairedHint: 'Pair this phone with the meter in your car to start trips.',
     pair: 'Connect a meter',
@@ -161,7 +163,8 @@ export const en = {
     resume: 'Resume',
     stop: 'Stop',
     takePayment: 'Take payment',
-    showPayment: 'Show payment',
+    closingTrip: 'Closing the trip…',
+    tariffRates: '{{boarding}} + {{perKilometre}}/km + {{perMinute}}/min',
     logOut: 'Log out',
     lastTrip: 'Last trip · {{amount}}',
     printed: 'printed',

@@ -101,8 +101,10 @@ export const typography = {
   strong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 21 },
   paragraph: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
+  banner: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 18 },
   detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 16 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { BluetoothNotice } from '../../components/ConnectionNotices';
+import { Header } from '../../components/Header';
 import { BluetoothOffIcon, CheckIcon, LocateOffIcon } from '../../components/icons';
 import { LocationNotice } from '../../components/LocationNotice';
 import { Screen } from '../../components/Screen';
@@ -74,14 +75,13 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
     });
   });
 
-  const footer = isFirstScreen ? (
+  const header = !isFirstScreen && <Header title={t('tabs.Meter')} />;
+  const footer = isFirstScreen && (
     <Button variant="link" label={t('connect.later')} onPress={() => navigation.replace('Tabs')} />
-  ) : (
-    <Button variant="link" label={t('common.back')} onPress={navigation.goBack} />
   );
   return (
-    <Screen footer={footer}>
-      <View style={[styles.hero, !isCompact && styles.tallHero]}>
+    <Screen header={header} footer={footer}>
+      <View style={[styles.hero, !isCompact && isFirstScreen && styles.tallHero]}>
         <ScanIndicator diameter={isCompact ? 96 : 168} isScanning={canScan} />
         <Text
           role="heading"
@@ -109,7 +109,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.s, paddingVertical: spacing.s },
-  tallHero: { gap: spacing.m, paddingTop: spacing.l },
+  tallHero: { gap: spacing.m, paddingTop: 2 * spacing.xl },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,12 +3,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { MeterRow } from '../../components/MeterRow';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { useAppStore, useServices } from '../../context/RuntimeContext';
+import type { NearbyModule } from '../../stores/activityStores';
 import { ModuleList } from './ModuleList';
 
 export function NearbyMeters({ isActive }: { isActive: boolean }) {
@@ -18,11 +20,18 @@ export function NearbyMeters({ isActive }: { isActive: boolean }) {
   const pairedMeter = useAppStore('session', session => session.meter);
   // A connected module does not advertise, so the scan cannot list it.
   const isConnected = useAppStore('meter', ({ link }) => link === 'connected' && isActive);
+  const isOnShift = useAppStore('session', session => session.shift !== null);
+  const [moduleToConfirm, setModuleToConfirm] = useState<NearbyModule | null>(null);
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
     if (isActive) return pairing.scan();
   }, [isActive, pairing, restartCount]);
+
+  function selectModule(module: NearbyModule) {
+    if (isOnShift && module.deviceId !== pairedMeter?.deviceId) setModuleToConfirm(module);
+    else void pairing.pair(module);
+  }
 
   return (
     <Section title={t('connect.nearby')}>
@@ -34,9 +43,7 @@ export function NearbyMeters({ isActive }: { isActive: boolean }) {
           />
         </Card>
       )}
-      {modules.length > 0 && (
-        <ModuleList modules={modules} onSelect={module => void pairing.pair(module)} />
-      )}
+      {modules.length > 0 && <ModuleList modules={modules} onSelect={selectModule} />}
       {modules.length === 0 && phase === 'scanning' && (
         <Card>
           <Row title={t('connect.scanning')} titleColor="secondaryText" leading={<Spinner />} />
@@ -54,6 +61,15 @@ export function NearbyMeters({ isActive }: { isActive: boolean }) {
             label: t('common.tryAgain'),
             onPress: () => setRestartCount(count => count + 1),
           }}
+        />
+      )}
+      {moduleToConfirm && (
+        <ConfirmSheet
+          title={t('pairing.switchTitle')}
+          hint={t('pairedMeter.forgetOnShiftHint')}
+          confirmLabel={t('pairing.switchConfirm')}
+          onConfirm={() => void pairing.pair(moduleToConfirm)}
+          onClose={() => setModuleToConfirm(null)}
         />
       )}
     </Section>

@@ -65,6 +65,9 @@ export function PairingSheet({ attempt }: { attempt: PairingAttempt }) {
   const { module, step, failure } = attempt;
   const isCommitted = !failure && (step === 'save' || step === 'done');
   const dismiss = () => pairing.dismiss();
+  const needsNewFirmware = failure !== null && 'found' in failure;
+  const retry = { label: t('common.tryAgain'), onPress: () => void pairing.pair(module) };
+  const chooseAnother = { label: t('pairing.chooseAnother'), onPress: dismiss };
   return (
     <Sheet title={getMeterName(t, module)} onDismiss={isCommitted ? undefined : dismiss}>
       {CHECKS.map(check => (
@@ -76,8 +79,8 @@ export function PairingSheet({ attempt }: { attempt: PairingAttempt }) {
       {failure && <FailureNotice failure={failure} />}
       {failure && (
         <View>
-          <Button label={t('common.tryAgain')} onPress={() => void pairing.pair(module)} />
-          <Button variant="link" label={t('pairing.chooseAnother')} onPress={dismiss} />
+          <Button {...(needsNewFirmware ? chooseAnother : retry)} />
+          <Button variant="link" {...(needsNewFirmware ? retry : chooseAnother)} />
         </View>
       )}
       {!failure && step !== 'done' && (

@@ -34,7 +34,7 @@ export function SignatureScreen({ navigation, route }: ScreenProps<'Signature'>)
   const action = useAction();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const padSize = useMemo(
-    () => ({ width: contentWidth, height: isCompact ? 150 : 210 }),
+    () => ({ width: contentWidth, height: isCompact ? 150 : 230 }),
     [contentWidth, isCompact],
   );
   const signature = useMemo(() => {

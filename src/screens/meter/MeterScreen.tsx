@@ -1,5 +1,6 @@
 // The Meter tab: the control panel during a shift, and the way to one otherwise.
 
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -88,7 +89,12 @@ function LoggedOutPanel() {
 export function MeterScreen() {
   const isPaired = useAppStore('session', session => session.meter !== null);
   const shift = useAppStore('session', session => session.shift);
-  useOpenPayment(usePendingPayment()?.tripId);
-  if (shift) return <ShiftPanel key={shift.id} shift={shift} />;
+  const openPayment = useOpenPayment();
+  const unresolvedTripId = usePendingPayment()?.tripId;
+  useEffect(() => {
+    if (unresolvedTripId) openPayment(unresolvedTripId);
+  }, [openPayment, unresolvedTripId]);
+
+  if (shift) return <ShiftPanel key={shift.id} shift={shift} onPaymentDue={openPayment} />;
   return isPaired ? <LoggedOutPanel /> : <UnpairedPanel />;
 }

@@ -13,7 +13,6 @@ import { ErrorNotice } from '../../components/Notice';
 import { RouteCard } from '../../components/RouteCard';
 import { Screen } from '../../components/Screen';
 import { StatTiles } from '../../components/StatTiles';
-import { Text } from '../../components/Text';
 import { useAppStore, useDependencies, useServices } from '../../context/RuntimeContext';
 import { getSettlingPayment, sumTrips } from '../../domain/tripPayments';
 import type { Shift, TripWithPayments } from '../../domain/types';
@@ -21,14 +20,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useFormats';
 import { useMeterAction } from '../../hooks/useMeterAction';
 import { useScreenSize } from '../../hooks/useScreenSize';
-import { useShiftDetail } from '../../hooks/useShiftDetail';
 import { getDriverName } from '../../locales/names';
 import { AwaitingMeterNotice } from '../payment/AwaitingMeterNotice';
 import { LastTripCard } from './LastTripCard';
 import { LiveFareCard, LiveTripStats } from './LiveFigures';
 import { PendingPaymentNotice } from './PendingPaymentNotice';
+import { CurrentTariffCard } from './TariffRates';
 import { TripControls } from './TripControls';
-import { useOpenPayment } from './useOpenPayment';
+import { useShiftTrips } from './useShiftTrips';
 
 function ShiftTotals({ trips }: { trips: TripWithPayments[] }) {
   const { t } = useTranslation();
@@ -53,25 +52,30 @@ function useWakeLockWhileFocused(): void {
   }, [isFocused, wakeLock]);
 }
 
-export function ShiftPanel({ shift }: { shift: Shift }) {
+interface Props {
+  shift: Shift;
+  onPaymentDue(tripId: string): void;
+}
+
+export function ShiftPanel({ shift, onPaymentDue }: Props) {
   const { t } = useTranslation();
   const { formatTime } = useFormats();
   const { controls } = useServices();
   const navigation = useAppNavigation();
   const { isNarrow } = useScreenSize();
   const action = useMeterAction();
-  const state = useAppStore('meter', ({ status }) => status?.state);
   const isLost = useAppStore('meter', ({ link }) => link === 'lost');
   const pending = useAppStore('control', control => control.pending);
   const storageFailure = useAppStore('storage', storage => storage.failure);
-  const trips = useShiftDetail(shift.id).data?.trips;
+  const hasStatus = useAppStore('meter', ({ status }) => status !== null);
+  const { trips, openTrip, lastTrip, state } = useShiftTrips(shift.id);
 
-  const newestTrip = trips?.[0];
-  const isOnTrip = state !== undefined && state !== 'free';
-  const openTrip = newestTrip?.settlement === null && state !== 'free' ? newestTrip : undefined;
   const payment = openTrip && getSettlingPayment(openTrip.payments);
-  const isToPay = state === 'payment' && openTrip?.endAt && !payment;
-  useOpenPayment(isToPay ? openTrip.id : undefined);
+  const isToPay = hasStatus && state === 'payment' && openTrip?.endAt && !payment;
+  const unpaidTripId = isToPay ? openTrip.id : null;
+  useEffect(() => {
+    if (unpaidTripId) onPaymentDue(unpaidTripId);
+  }, [onPaymentDue, unpaidTripId]);
   useWakeLockWhileFocused();
 
   const logOut = () =>
@@ -87,21 +91,25 @@ export function ShiftPanel({ shift }: { shift: Shift }) {
       subtitle={t('meter.onShiftSince', { time: formatTime(shift.startedAt) })}
       leading={!isNarrow && <Avatar name={shift.driverName} />}
       badge={<LinkBadge />}
+      bannerHint={isLost && state === 'occupied' ? t('banner.keepsCounting') : undefined}
     />
   );
   const footer = (
     <>
       <ErrorNotice code={action.errorCode} />
-      <TripControls action={action} trip={openTrip} />
+      {payment && <AwaitingMeterNotice payment={payment} />}
+      <TripControls action={action} state={state} trip={openTrip} />
     </>
   );
   const isLoggingOut = pending?.action === 'logOut';
   return (
     <Screen header={header} footer={footer}>
       <LiveFareCard />
-      {isOnTrip ? <LiveTripStats /> : <ShiftTotals trips={trips ?? []} />}
+      {hasStatus && state !== 'free' ? <LiveTripStats /> : <ShiftTotals trips={trips} />}
+      <PendingPaymentNotice />
       {openTrip && <RouteCard trip={openTrip} detail="time" />}
-      {!isOnTrip && newestTrip?.settlement && <LastTripCard trip={newestTrip} />}
+      {state === 'free' && lastTrip && <LastTripCard trip={lastTrip} />}
+      {state !== 'payment' && <CurrentTariffCard />}
       <Button
         variant="quiet"
         icon={LogOutIcon}
@@ -109,13 +117,6 @@ export function ShiftPanel({ shift }: { shift: Shift }) {
         isBusy={isLoggingOut}
         onPress={logOut}
       />
-      {isLost && state === 'occupied' && (
-        <Text variant="detail" color="secondaryText" isCentered>
-          {t('banner.keepsCounting')}
-        </Text>
-      )}
-      {payment && <AwaitingMeterNotice payment={payment} />}
-      <PendingPaymentNotice />
       <LinkProblemNotice />
       {storageFailure && <ErrorNotice code={storageFailure} />}
     </Screen>

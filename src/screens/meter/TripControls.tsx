@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { BanknoteIcon, PauseIcon, PlayIcon, SquareIcon } from '../../components/icons';
 import { useAppStore, useServices } from '../../context/RuntimeContext';
+import type { MeterState } from '../../domain/meterStatus';
 import { getSettlingPayment } from '../../domain/tripPayments';
 import type { TripWithPayments } from '../../domain/types';
 import type { Action } from '../../hooks/useAction';
@@ -15,19 +16,20 @@ import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { spacing } from '../../theme/theme';
 import { TariffPicker } from './TariffPicker';
+import { TariffCaption } from './TariffRates';
 
 interface Props {
   action: Action;
+  state: MeterState;
   /** The stored record of the meter's current trip. */
   trip: TripWithPayments | undefined;
 }
 
-export function TripControls({ action, trip }: Props) {
+export function TripControls({ action, state, trip }: Props) {
   const { t } = useTranslation();
   const { controls } = useServices();
   const navigation = useAppNavigation();
-  const { isNarrow } = useScreenSize();
-  const state = useAppStore('meter', ({ status }) => status?.state);
+  const { isCompact, isNarrow } = useScreenSize();
   const isConnected = useAppStore('meter', ({ link }) => link === 'connected');
   const tariffs = useAppStore('meter', meter => meter.tariffs);
   const lastTariff = useAppStore('meter', ({ status }) => status?.lastTrip?.tariff);
@@ -52,12 +54,13 @@ export function TripControls({ action, trip }: Props) {
   }
 
   if (state === 'payment') {
-    const isPaid = trip && getSettlingPayment(trip.payments);
+    if (trip && getSettlingPayment(trip.payments))
+      return <Button isLarge isBusy variant="secondary" label={t('meter.closingTrip')} />;
     return (
       <Button
         isLarge
         icon={BanknoteIcon}
-        label={t(isPaid ? 'meter.showPayment' : 'meter.takePayment')}
+        label={t('meter.takePayment')}
         isDisabled={!trip}
         isGuarded={isGuarded}
         onPress={() => trip && navigation.navigate('Payment', { tripId: trip.id })}
@@ -90,6 +93,7 @@ export function TripControls({ action, trip }: Props) {
   };
   return (
     <>
+      {!isCompact && <TariffCaption tariff={tariff} />}
       {tariffs.length > 0 && (
         <TariffPicker
           tariffs={tariffs}

@@ -1,16 +1,20 @@
-// Opens Payment once for each trip that comes to need it.
+// Opens Payment by itself, but only once for each trip, so that Back stays on Meter.
 
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
-export function useOpenPayment(tripId: string | undefined): void {
+/** The returned function changes with the focus, so an effect that calls it runs again on focus. */
+export function useOpenPayment(): (tripId: string) => void {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const openedTripIds = useRef(new Set<string>());
-  useEffect(() => {
-    if (!tripId || !isFocused || openedTripIds.current.has(tripId)) return;
-    openedTripIds.current.add(tripId);
-    navigation.navigate('Payment', { tripId });
-  }, [isFocused, navigation, tripId]);
+  return useCallback(
+    tripId => {
+      if (!isFocused || openedTripIds.current.has(tripId)) return;
+      openedTripIds.current.add(tripId);
+      navigation.navigate('Payment', { tripId });
+    },
+    [isFocused, navigation],
+  );
 }

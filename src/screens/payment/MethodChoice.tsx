@@ -34,6 +34,13 @@ export function MethodChoice({ trip }: { trip: TripWithPayments }) {
   const footer = (
     <>
       <ErrorNotice code={action.errorCode} />
+      {hasCard && !isConnected && !action.errorCode && (
+        <Notice
+          tone="warning"
+          title={t('payment.cardNeedsMeter')}
+          hint={t('payment.cardNeedsMeterHint')}
+        />
+      )}
       {hasCard && (
         <Button
           isLarge
@@ -62,13 +69,6 @@ export function MethodChoice({ trip }: { trip: TripWithPayments }) {
       {lastAttempt && <CardFailureNotice payment={lastAttempt} />}
       {route !== 'none' && availability && !hasCard && (
         <CardUnavailableNotice route={route} availability={availability} />
-      )}
-      {hasCard && !isConnected && (
-        <Notice
-          tone="warning"
-          title={t('payment.cardNeedsMeter')}
-          hint={t('payment.cardNeedsMeterHint')}
-        />
       )}
       {cashMinor !== trip.fareMinor && (
         <Notice

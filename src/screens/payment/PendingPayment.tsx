@@ -65,18 +65,15 @@ export function PendingPayment({ trip, payment }: { trip: Trip; payment: Payment
   const footer = (
     <>
       <ErrorNotice code={action.errorCode} />
-      {renderAnswer(true)}
-      {renderAnswer(false)}
-    </>
-  );
-  return (
-    <PaymentLayout trip={trip} footer={footer}>
       <Notice
         tone="warning"
         icon={CircleQuestionMarkIcon}
         title={t('payment.question')}
         hint={t('payment.questionHint')}
       />
-    </PaymentLayout>
+      {renderAnswer(true)}
+      {renderAnswer(false)}
+    </>
   );
+  return <PaymentLayout trip={trip} footer={footer} />;
 }

@@ -80,9 +80,7 @@ function AddressForm({
   const action = useAction();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(addressSchema),
-    values: endpoint.address ?? EMPTY_ADDRESS,
-    // A fix that arrives while the driver types must not replace the typed text.
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: endpoint.address ?? EMPTY_ADDRESS,
   });
   const { allowLeaving, discardPrompt } = useDiscardPrompt(formState.isDirty);
 
