@@ -42,7 +42,7 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
     startup.setState({ errorCode: null });
     try {
       const services = await startServices(dependencies, stores, lifetime.signal);
-      keepShiftInBackground(dependencies, stores, translations, lifetime.signal);
+      keepShiftInBackground(dependencies.backgroundTask, stores, translations, lifetime.signal);
       startup.setState({ services });
     } catch (error) {
       startup.setState({ errorCode: getErrorCode(error) });

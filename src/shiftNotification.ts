@@ -2,9 +2,8 @@
 
 import type { i18n } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { AppDependencies } from './AppDependencies';
 import { getDriverName } from './locales/names';
-import type { ShiftNotification } from './services/device/ports';
+import type { BackgroundTask, ShiftNotification } from './services/device/ports';
 import type { Stores } from './stores/createStores';
 
 function createNotification(stores: Stores, { t }: i18n): ShiftNotification | null {
@@ -19,7 +18,7 @@ function createNotification(stores: Stores, { t }: i18n): ShiftNotification | nu
 }
 
 export function keepShiftInBackground(
-  { backgroundTask, lifecycle }: AppDependencies,
+  backgroundTask: BackgroundTask,
   stores: Stores,
   translations: i18n,
   stopSignal: AbortSignal,
@@ -40,9 +39,8 @@ export function keepShiftInBackground(
     stores.session.subscribe(applyIfChanged),
     stores.meter.subscribe(applyIfChanged),
     stores.settings.subscribe(applyIfChanged),
-    // Android starts the service only from the foreground, and only with the permissions granted.
+    // The types of the Android service follow the permissions.
     stores.device.subscribe(apply),
-    lifecycle.onChange(state => state === 'foreground' && apply()),
   ];
   stopSignal.addEventListener('abort', () => {
     subscriptions.forEach(unsubscribe => unsubscribe());

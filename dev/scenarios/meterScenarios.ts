@@ -126,7 +126,7 @@ export const METER_SCENARIOS: Scenarios = {
       sql.setDiskFull(true);
       return tap(t('meter.start'));
     },
-    t => t('errors.storageFull.hint'),
+    t => t('meter.storageHints.storageFull'),
   ),
   'shift-summary': defineReaction(
     seedBusyShift,

@@ -19,8 +19,6 @@ interface Props {
   variant: 'fare' | 'amount' | 'figure';
   maxWidth: number;
   color?: ColorName;
-  /** Sizes the figure as this text would be, so that neighbours match. */
-  sizedLike?: string;
   scale?: number;
 }
 
@@ -29,12 +27,12 @@ export function Figure({
   variant,
   maxWidth,
   color,
-  sizedLike = children,
+
   scale = 1,
 }: Props) {
   const { controlFontScale } = useScreenSize();
   const preferredSize = typography[variant].fontSize * scale * controlFontScale;
-  const fontSize = Math.min(preferredSize, Math.floor(maxWidth / estimateFigureWidth(sizedLike)));
+  const fontSize = Math.min(preferredSize, maxWidth / estimateFigureWidth(children));
   return (
     <Text
       variant={variant}

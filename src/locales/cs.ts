@@ -85,7 +85,7 @@ export const cs = {
   },
   connect: {
     title: 'Připojte taxametr',
-    subtitle: 'Zapněte taxametr a zůstaňte ve voze.',
+    subtitle: 'Zapněte ho a zůstaňte ve voze.',
     bluetoothOn: 'Bluetooth zapnuto',
     bluetoothUnavailable: 'Bez Bluetooth',
     locationAllowed: 'Poloha povolena',
@@ -166,12 +166,16 @@ export const cs = {
     closingTrip: 'Uzavírám jízdu…',
     tariffRates: '{{boarding}} + {{perKilometre}}/km + {{perMinute}}/min',
     logOut: 'Odhlásit se',
-    lastTrip: 'Poslední jízda · {{amount}}',
+    lastTrip: 'Poslední · {{amount}}',
     printed: 'vytištěno',
     notPrinted: 'nevytištěno',
     pendingPayment: 'Platba kartou není dořešená',
     pendingPaymentHint: 'Potvrďte, jestli se částka z karty strhla.',
     resolve: 'Dořešit platbu',
+    storageHints: {
+      storageFull: 'Uvolněte místo. Jízdy si zatím pamatuje taxametr.',
+      storageFailed: 'Restartujte telefon. Jízdy si zatím pamatuje taxametr.',
+    },
   },
   shift: {
     title: 'Přehled směny',
@@ -282,9 +286,9 @@ export const cs = {
     error: 'Nezdařilo se',
   },
   print: {
-    receipt: 'Vytisknout doklad',
-    reprint: 'Vytisknout kopii',
-    tripRecord: 'Vytisknout záznam o jízdě',
+    receipt: 'Tisk dokladu',
+    reprint: 'Tisk kopie',
+    tripRecord: 'Tisk záznamu o jízdě',
     preparing: 'Připravuji tisk…',
     waitingForLocation: 'Čekám na adresu…',
     sending: 'Tisknu…',
@@ -322,7 +326,7 @@ export const cs = {
     onShift: 'Ve směně',
     noSignature: 'Bez podpisu',
     delete: 'Smazat řidiče',
-    deleteTitle: 'Smazat řidiče {{name}}?',
+    deleteTitle: 'Smazat řidiče „{{name}}“?',
     deleteHint: 'Smaže se i podpis. U starších jízd jméno zůstane.',
     confirmDelete: 'Smazat',
   },
@@ -462,7 +466,7 @@ export const cs = {
     wrongPin: { title: 'Nesprávný PIN', hint: 'Zadejte ho znovu.' },
     unknownDriver: {
       title: 'Taxametr toto číslo řidiče nezná',
-      hint: 'Zkontrolujte ho v Řidičích, nebo volejte servis.',
+      hint: 'Zkontrolujte ho, nebo volejte servis.',
     },
     otherDriverLoggedIn: {
       title: 'Přihlášený je jiný řidič',

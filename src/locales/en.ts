@@ -172,6 +172,10 @@ export const en = {
     pendingPayment: 'A card payment is unresolved',
     pendingPaymentHint: 'Tell Fiakr whether the card was charged.',
     resolve: 'Resolve payment',
+    storageHints: {
+      storageFull: 'Free up some space. Until then, the meter keeps your trips.',
+      storageFailed: 'Restart the phone. Until then, the meter keeps your trips.',
+    },
   },
   shift: {
     title: 'Shift summary',

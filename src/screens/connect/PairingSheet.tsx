@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../context/RuntimeContext';
 import { getMeterName } from '../../locales/names';
 import type { PairingAttempt, PairingFailure, PairingStep } from '../../stores/activityStores';
-import { spacing } from '../../theme/theme';
+import { CONTROL_MAX_FONT_SCALE, FIXED_BAR_MAX_FONT_SCALE, spacing } from '../../theme/theme';
 
 const CHECKS = ['link', 'firmware', 'interface'] as const;
 const STEP_ORDER: PairingStep[] = [...CHECKS, 'save', 'done'];
@@ -43,12 +43,12 @@ function CheckRow({ check, attempt }: { check: (typeof CHECKS)[number]; attempt:
   return (
     <View accessible style={styles.check}>
       <View style={styles.icon}>{STATE_ICONS[state]}</View>
-      <View style={styles.labels}>
-        <Text>{t(`pairing.steps.${check}`)}</Text>
-        <Text variant="detail" color="secondaryText">
-          {(check === 'firmware' && attempt.firmware) || outcome}
-        </Text>
-      </View>
+      <Text maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.label}>
+        {t(`pairing.steps.${check}`)}
+      </Text>
+      <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}>
+        {(check === 'firmware' && attempt.firmware) || outcome}
+      </Text>
     </View>
   );
 }
@@ -98,12 +98,5 @@ export function PairingSheet({ attempt }: { attempt: PairingAttempt }) {
 const styles = StyleSheet.create({
   check: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
   icon: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center' },
-  labels: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.s,
-  },
+  label: { flex: 1 },
 });

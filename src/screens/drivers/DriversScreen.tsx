@@ -24,6 +24,7 @@ function DriverCard({ driver }: { driver: Driver }) {
   const isOnShift = useAppStore('session', session => session.shift?.driverId === driver.id);
   const details = [
     t('common.driverId', { id: driver.meterDriverId }),
+    isOnShift && isNarrow && t('drivers.onShift'),
     !driver.signature && t('drivers.noSignature'),
   ];
   return (
@@ -33,7 +34,9 @@ function DriverCard({ driver }: { driver: Driver }) {
         leading={!isNarrow && <Avatar name={driver.name} />}
         title={driver.name}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={isOnShift ? <Badge tone="success" label={t('drivers.onShift')} /> : undefined}
+        trailing={
+          isOnShift && !isNarrow ? <Badge tone="success" label={t('drivers.onShift')} /> : undefined
+        }
         onPress={() => navigation.navigate('DriverForm', { driverId: driver.id })}
       />
     </Card>

@@ -5,11 +5,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { LinkProblemNotice } from '../../components/ConnectionNotices';
 import { Header } from '../../components/Header';
 import { LogOutIcon } from '../../components/icons';
 import { LinkBadge } from '../../components/LinkBadge';
-import { ErrorNotice } from '../../components/Notice';
 import { RouteCard } from '../../components/RouteCard';
 import { Screen } from '../../components/Screen';
 import { StatTiles } from '../../components/StatTiles';
@@ -21,10 +19,10 @@ import { useFormats } from '../../hooks/useFormats';
 import { useMeterAction } from '../../hooks/useMeterAction';
 import { useScreenSize } from '../../hooks/useScreenSize';
 import { getDriverName } from '../../locales/names';
-import { AwaitingMeterNotice } from '../payment/AwaitingMeterNotice';
 import { LastTripCard } from './LastTripCard';
 import { LiveFareCard, LiveTripStats } from './LiveFigures';
 import { PendingPaymentNotice } from './PendingPaymentNotice';
+import { ShiftNotices } from './ShiftNotices';
 import { CurrentTariffCard } from './TariffRates';
 import { TripControls } from './TripControls';
 import { useShiftTrips } from './useShiftTrips';
@@ -66,10 +64,10 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
   const action = useMeterAction();
   const isLost = useAppStore('meter', ({ link }) => link === 'lost');
   const pending = useAppStore('control', control => control.pending);
-  const storageFailure = useAppStore('storage', storage => storage.failure);
   const hasStatus = useAppStore('meter', ({ status }) => status !== null);
   const { trips, openTrip, lastTrip, state } = useShiftTrips(shift.id);
 
+  const shownLastTrip = state === 'free' ? lastTrip : undefined;
   const payment = openTrip && getSettlingPayment(openTrip.payments);
   const isToPay = hasStatus && state === 'payment' && openTrip?.endAt && !payment;
   const unpaidTripId = isToPay ? openTrip.id : null;
@@ -96,8 +94,7 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
   );
   const footer = (
     <>
-      <ErrorNotice code={action.errorCode} />
-      {payment && <AwaitingMeterNotice payment={payment} />}
+      <ShiftNotices errorCode={action.errorCode} payment={payment} lastTripId={shownLastTrip?.id} />
       <TripControls action={action} state={state} trip={openTrip} />
     </>
   );
@@ -106,9 +103,9 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
     <Screen header={header} footer={footer}>
       <LiveFareCard />
       {hasStatus && state !== 'free' ? <LiveTripStats /> : <ShiftTotals trips={trips} />}
-      <PendingPaymentNotice />
+      <PendingPaymentNotice currentTripId={openTrip?.id} />
       {openTrip && <RouteCard trip={openTrip} detail="time" />}
-      {state === 'free' && lastTrip && <LastTripCard trip={lastTrip} />}
+      {shownLastTrip && <LastTripCard trip={shownLastTrip} />}
       {state !== 'payment' && <CurrentTariffCard />}
       <Button
         variant="quiet"
@@ -117,8 +114,6 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
         isBusy={isLoggingOut}
         onPress={logOut}
       />
-      <LinkProblemNotice />
-      {storageFailure && <ErrorNotice code={storageFailure} />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { BanknoteIcon, PauseIcon, PlayIcon, SquareIcon } from '../../components/icons';
 import { useAppStore, useServices } from '../../context/RuntimeContext';
 import type { MeterState } from '../../domain/meterStatus';
-import { getSettlingPayment } from '../../domain/tripPayments';
+import { getPendingPayment, getSettlingPayment } from '../../domain/tripPayments';
 import type { TripWithPayments } from '../../domain/types';
 import type { Action } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -60,7 +60,7 @@ export function TripControls({ action, state, trip }: Props) {
       <Button
         isLarge
         icon={BanknoteIcon}
-        label={t('meter.takePayment')}
+        label={t(trip && getPendingPayment(trip.payments) ? 'meter.resolve' : 'meter.takePayment')}
         isDisabled={!trip}
         isGuarded={isGuarded}
         onPress={() => trip && navigation.navigate('Payment', { tripId: trip.id })}

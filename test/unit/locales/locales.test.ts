@@ -48,6 +48,10 @@ test.each([
   expect(createI18n('cs').t('shift.tripCount', { count })).toBe(expected);
 });
 
+test('a Czech one-letter preposition stays on the line of the next word', () => {
+  expect(createI18n('cs').t('connect.nearby')).toBe('Taxametry v\u00a0okolí');
+});
+
 test('a name that looks like markup or a variable stays text', () => {
   const name = '<b>$t(tabs.Meter) {{id}}';
   expect(createI18n('en').t('drivers.deleteTitle', { name })).toBe(`Delete ${name}?`);
