@@ -21,7 +21,6 @@ export const driverSchema = z.object({
     .refine(id => id >= 1 && id <= MAX_METER_DRIVER_ID, 'driverIdOutOfRange'),
 });
 
-export type DriverInput = z.input<typeof driverSchema>;
 export type DriverFields = z.output<typeof driverSchema>;
 
 export const loginSchema = z.object({ pin: z.string().regex(/^\d{4,6}$/, 'pinLength') });

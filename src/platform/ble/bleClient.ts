@@ -2,9 +2,10 @@
 
 import type { BleManager, BleManagerOptions, Device, State } from 'react-native-ble-plx';
 import { MODULE_PROFILES } from '../../config/moduleProfiles';
+import type { BluetoothState } from '../../domain/device';
 import type { ModuleType } from '../../domain/types';
 import type { Clock } from '../../services/device/ports';
-import type { Advertisement, BleClient, BluetoothState } from '../../services/meter/BleClient';
+import type { Advertisement, BleClient } from '../../services/meter/BleClient';
 import type { PhoneOs } from '../PhoneOs';
 import { BleConnector } from './BleConnector';
 

@@ -2,7 +2,8 @@
 
 import type { Linking } from 'react-native';
 import type * as PermissionsLibrary from 'react-native-permissions';
-import type { PermissionName, Permissions, PermissionStatus } from '../../services/device/ports';
+import type { PermissionStatus } from '../../domain/device';
+import type { PermissionName, Permissions } from '../../services/device/ports';
 import { toPermissionStatus } from './toPermissionStatus';
 
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';

@@ -1,7 +1,8 @@
 // `Permissions` over react-native-permissions on iOS.
 
 import type * as PermissionsLibrary from 'react-native-permissions';
-import type { PermissionName, Permissions, PermissionStatus } from '../../services/device/ports';
+import type { PermissionStatus } from '../../domain/device';
+import type { PermissionName, Permissions } from '../../services/device/ports';
 import { toPermissionStatus } from './toPermissionStatus';
 
 /** Each needs its handler in the Podfile's `setup_permissions`. */

@@ -1,6 +1,5 @@
 // Tracks the Bluetooth state and the permissions.
 
-import type { PermissionStatus } from '../../domain/device';
 import { addStopHandler, type ServiceContext } from '../ServiceContext';
 import type { PermissionName } from './ports';
 
@@ -25,23 +24,12 @@ export class DeviceService {
       check('bluetooth'),
       check('location'),
     ]);
-    // Android reveals a blocked permission only to a request; a check reports it as denied.
-    const known = stores.device.getState();
-    const merge = (checked: PermissionStatus, previous: PermissionStatus | null) =>
-      checked === 'denied' && previous === 'blocked' ? previous : checked;
-    stores.device.setState({
-      bluetoothPermission: merge(bluetoothPermission, known.bluetoothPermission),
-      locationPermission: merge(locationPermission, known.locationPermission),
-    });
+    stores.device.setState({ bluetoothPermission, locationPermission });
   }
 
   /** May never settle. */
   async requestPermission(name: PermissionName): Promise<void> {
-    const { permissions, stores } = this.context;
-    const status = await permissions.request(name).catch(() => 'denied' as const);
-    if (name === 'bluetooth') stores.device.setState({ bluetoothPermission: status });
-    if (name === 'location') stores.device.setState({ locationPermission: status });
-    // Before Android 12, one system permission covers both.
+    await this.context.permissions.request(name).catch(() => undefined);
     await this.refreshPermissions();
   }
 

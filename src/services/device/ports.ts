@@ -19,8 +19,6 @@ export interface AppLifecycle {
 
 export type PermissionName = 'bluetooth' | 'location' | 'notifications';
 
-export type { PermissionStatus };
-
 export interface Permissions {
   check(name: PermissionName): Promise<PermissionStatus>;
   /** May never settle, so nothing on the path of a trip awaits it. */

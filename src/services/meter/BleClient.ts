@@ -3,8 +3,6 @@
 import type { BluetoothState } from '../../domain/device';
 import type { ModuleType, Unsubscribe } from '../../domain/types';
 
-export type { BluetoothState };
-
 export interface BleDevice {
   deviceId: string;
   moduleType: ModuleType;

@@ -132,7 +132,7 @@ describe('with a late fix', () => {
     gps.firstFixDelayMs = 8_000;
   });
 
-  it('resolves both places with one watcher when Stop follows Start by 2 s', async () => {
+  it('resolves both endpoints with one watcher when Stop follows Start by 2 s', async () => {
     const watch = jest.spyOn(gps, 'watch');
     const tripId = await app.startTrip();
     await app.settle();
@@ -216,7 +216,7 @@ describe('transitions on the meter', () => {
 });
 
 describe('permission', () => {
-  it.each(['denied', 'blocked', 'approximate'])('%s leaves the places unknown', async status => {
+  it.each(['denied', 'blocked', 'approximate'])('%s leaves the endpoints unknown', async status => {
     await setLocationPermission(status);
     const trip = await app.getTrip(await app.completeTrip());
     expect(trip).toMatchObject({ state: 'paid', pickup: UNKNOWN, destination: UNKNOWN });

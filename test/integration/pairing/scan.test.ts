@@ -118,8 +118,8 @@ describe('Bluetooth and permissions', () => {
       });
     });
 
-    it('keeps a permission blocked although Android checks it as denied', async () => {
-      jest.spyOn(app.phone.permissions, 'request').mockResolvedValue('blocked');
+    it('reports a permission that the prompt blocked', async () => {
+      app.phone.permissions.promptAnswer = 'blocked';
       await app.perform(app.services.device.requestPermission('bluetooth'));
       expect(getProblem()).toBe('permissionBlocked');
     });

@@ -140,8 +140,9 @@ describe('bitmap', () => {
 
 describe('SVG path', () => {
   it('has one subpath of finite numbers for each stroke, dots included', () => {
-    const { path } = createSignature([...createSampleStrokes(), createStroke([200, 20])]);
-    expect(path).toMatch(/^(M[-\d. Qh]+){4}$/);
+    const strokes = [...createSampleStrokes(), createStroke([200, 20])];
+    const { path } = createSignature(strokes);
+    expect(path).toMatch(new RegExp(`^(M[-\\d. Qh]+){${strokes.length}}$`));
   });
 });
 

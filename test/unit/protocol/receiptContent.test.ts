@@ -22,7 +22,7 @@ function createPickupLines(street: string, houseNumber = '') {
   return lines.slice(1, lines.indexOf('Kam:'));
 }
 
-it('lists both places and the driver', () => {
+it('lists both endpoints and the driver', () => {
   expect(createLines({})).toEqual([
     ...['Odkud:', 'Staroměstské náměstí 481/22', 'GPS 50.087000, 14.421000'],
     ...['Kam:', 'Evropská 2591/33e', 'GPS 50.099512, 14.381204'],
