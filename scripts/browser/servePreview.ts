@@ -23,7 +23,7 @@ export async function servePreview(
     logLevel: 'error',
     mode,
     build: { outDir: outputDirectory, emptyOutDir: true, minify: false },
-    preview: { host: '127.0.0.1', port: 0 },
+    preview: { port: 0 },
   } as const;
   await vite.build(config);
   const server = await vite.preview(config);

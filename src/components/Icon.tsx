@@ -1,5 +1,6 @@
 // A decorative icon in a theme colour.
 
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme/theme';
@@ -11,11 +12,11 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ source: Source, color = 'text', size = 22 }: Props) {
+export const Icon = memo(function Icon({ source: Source, color = 'text', size = 22 }: Props) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Source color={colors[color]} size={size} />
     </View>
   );
-}
+});

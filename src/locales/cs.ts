@@ -4,13 +4,11 @@ export const cs = {
   common: {
     back: 'Zpět',
     cancel: 'Zrušit',
-    close: 'Zavřít',
     done: 'Hotovo',
     save: 'Uložit',
     tryAgain: 'Zkusit znovu',
     loading: 'Načítání',
     retrying: 'Zkouším znovu…',
-    openSettings: 'Otevřít nastavení',
     unknown: 'Neznámá adresa',
     unnamedDriver: 'Řidič {{id}}',
     unnamedMeter: 'Taxametr',

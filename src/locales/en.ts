@@ -4,13 +4,11 @@ export const en = {
   common: {
     back: 'Back',
     cancel: 'Cancel',
-    close: 'Close',
     done: 'Done',
     save: 'Save',
     tryAgain: 'Try again',
     loading: 'Loading',
     retrying: 'Retrying…',
-    openSettings: 'Open settings',
     unknown: 'Unknown',
     unnamedDriver: 'Driver {{id}}',
     unnamedMeter: 'Meter',

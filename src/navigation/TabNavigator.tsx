@@ -30,6 +30,8 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
+        // Mounting a tab takes longer than a frame, so it happens at launch and not on the first tap.
+        lazy: false,
         title: t(`tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
         tabBarIcon: ({ focused }) => (

@@ -122,6 +122,8 @@ test('a fare tick re-renders only the live figures', async () => {
   expect(renderedTexts).toEqual([
     ...['Occupied', 'Trip 1042', '350', 'Kč'],
     ...['5.3\u00a0km', 'Distance', '14:13', 'Time', '1', 'Tariff'],
+    // The running trip's row in Trips.
+    '350\u00a0Kč',
   ]);
 });
 

@@ -1,6 +1,7 @@
 // The Meter tab: the control panel during a shift, and the way to one otherwise.
 
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -91,9 +92,11 @@ export function MeterScreen() {
   const shift = useAppStore('session', session => session.shift);
   const openPayment = useOpenPayment();
   const unresolvedTripId = usePendingPayment()?.tripId;
-  useEffect(() => {
-    if (unresolvedTripId) openPayment(unresolvedTripId);
-  }, [openPayment, unresolvedTripId]);
+  useFocusEffect(
+    useCallback(() => {
+      if (unresolvedTripId) openPayment(unresolvedTripId);
+    }, [openPayment, unresolvedTripId]),
+  );
 
   if (shift) return <ShiftPanel key={shift.id} shift={shift} onPaymentDue={openPayment} />;
   return isPaired ? <LoggedOutPanel /> : <UnpairedPanel />;

@@ -1,7 +1,7 @@
 // The control panel during a shift.
 
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -42,14 +42,6 @@ function ShiftTotals({ trips }: { trips: TripWithPayments[] }) {
   );
 }
 
-function useWakeLockWhileFocused(): void {
-  const { wakeLock } = useDependencies();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isFocused) return wakeLock.acquire();
-  }, [isFocused, wakeLock]);
-}
-
 interface Props {
   shift: Shift;
   onPaymentDue(tripId: string): void;
@@ -59,6 +51,7 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
   const { t } = useTranslation();
   const { formatTime } = useFormats();
   const { controls } = useServices();
+  const { wakeLock } = useDependencies();
   const navigation = useAppNavigation();
   const { isNarrow } = useScreenSize();
   const action = useMeterAction();
@@ -71,10 +64,12 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
   const payment = openTrip && getSettlingPayment(openTrip.payments);
   const isToPay = hasStatus && state === 'payment' && openTrip?.endAt && !payment;
   const unpaidTripId = isToPay ? openTrip.id : null;
-  useEffect(() => {
-    if (unpaidTripId) onPaymentDue(unpaidTripId);
-  }, [onPaymentDue, unpaidTripId]);
-  useWakeLockWhileFocused();
+  useFocusEffect(
+    useCallback(() => {
+      if (unpaidTripId) onPaymentDue(unpaidTripId);
+    }, [onPaymentDue, unpaidTripId]),
+  );
+  useFocusEffect(useCallback(() => wakeLock.acquire(), [wakeLock]));
 
   const logOut = () =>
     action.run(async () => {

@@ -36,7 +36,8 @@ export function TripControls({ action, state, trip }: Props) {
   const pending = useAppStore('control', control => control.pending);
   const [chosenTariff, setChosenTariff] = useState<number>();
   const isFocused = useIsFocused();
-  const isGuarded = useTapGuard(`${state} ${isFocused}`);
+  const tripStart = useAppStore('meter', ({ status }) => status?.currentTrip?.startedAt);
+  const isGuarded = useTapGuard(`${state} ${tripStart} ${isFocused}`);
 
   function getCommandProps(
     name: 'start' | 'pause' | 'resume' | 'stop',
@@ -108,6 +109,6 @@ export function TripControls({ action, state, trip }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.s },
-  narrow: { flex: 2 },
-  wide: { flex: 3 },
+  narrow: { flex: 2, paddingHorizontal: spacing.xs },
+  wide: { flex: 3, paddingHorizontal: spacing.xs },
 });

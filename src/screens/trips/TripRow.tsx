@@ -1,5 +1,6 @@
 // One trip in the list: time, streets, fare and payment status.
 
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EndpointMarker } from '../../components/EndpointMarker';
@@ -49,7 +50,7 @@ function Fare({ trip }: { trip: TripWithPayments }) {
   );
 }
 
-export function TripRow({ trip }: { trip: TripWithPayments }) {
+function TripRowContent({ trip }: { trip: TripWithPayments }) {
   const { colors } = useTheme();
   const { formatTime } = useFormats();
   const navigation = useAppNavigation();
@@ -74,6 +75,12 @@ export function TripRow({ trip }: { trip: TripWithPayments }) {
     </Touchable>
   );
 }
+
+/** Every commit reloads the day as new objects, while at most a few of its trips have changed. */
+export const TripRow = memo(
+  TripRowContent,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
 
 const styles = StyleSheet.create({
   row: {
