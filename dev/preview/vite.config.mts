@@ -33,6 +33,7 @@ const worklets: Plugin = {
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../../node_modules/.vite',
+  server: { host: '127.0.0.1' },
   plugins: [worklets, react()],
   define: DEFINITIONS,
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },

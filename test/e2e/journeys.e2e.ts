@@ -20,7 +20,7 @@ before(async () => {
   server = await createServer({
     configFile,
     logLevel: 'warn',
-    server: { host: '127.0.0.1', port: 0 },
+    server: { port: 0 },
   });
   await server.listen();
   browser = await launchBrowser();

@@ -36,8 +36,8 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 afterEach(() => act(async () => runtime?.stop()));
 
 /** `seed` runs before the launch. */
-export async function renderApp(seed?: (stage: Stage) => unknown) {
-  const simulation = await createTestSimulation();
+export async function renderApp(seed?: (stage: Stage) => unknown, startTime?: number) {
+  const simulation = await createTestSimulation(startTime);
   const dependencies = { ...simulation.dependencies, ...createUiFakes(DatePicker) };
   const database = await Database.open(dependencies.openDatabase);
   const stage = { ...simulation, dependencies, database };
