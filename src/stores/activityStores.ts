@@ -46,6 +46,7 @@ export interface LocationState {
 export interface PaymentActivity {
   tripId: string;
   phase: 'savingCash' | 'readingFare' | 'awaitingResult' | 'checkingAnswer';
+  isRetrying?: boolean;
 }
 
 export interface PaymentState {

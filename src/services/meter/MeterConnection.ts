@@ -79,8 +79,8 @@ export class MeterConnection {
     return this.getStatus().time + Math.floor(statusAgeMs / 1000) * 1000;
   }
 
-  async readStatus(): Promise<MeterStatus> {
-    await this.send({ name: 'readStatus' });
+  async readStatus(options?: SendOptions): Promise<MeterStatus> {
+    await this.send({ name: 'readStatus' }, options);
     return this.getStatus();
   }
 

@@ -15,6 +15,7 @@ import { raceTimeout, TIMED_OUT } from '../device/timers';
 import { checkCompatibility } from '../meter/checkCompatibility';
 import type { MeterConnection } from '../meter/MeterConnection';
 import type { MeterTransport } from '../meter/MeterTransport';
+import { reconcileStatus } from '../meter/reconcileStatus';
 import { addStopHandler, type ServiceContext } from '../ServiceContext';
 import { scanForModules } from './scanForModules';
 
@@ -56,6 +57,7 @@ export class PairingService {
     };
 
     report({});
+    this.storeLastStatus();
     this.connection.stop();
     try {
       await this.connect(transport, module);
@@ -89,12 +91,25 @@ export class PairingService {
 
   /** Keeps all history. Closes the shift and a running trip locally. */
   async forgetMeter(): Promise<void> {
+    this.storeLastStatus();
     await this.context.database.write(async sql => {
       const meter = await findPairedMeter(sql);
       if (meter) await this.releaseMeter(sql, meter);
     });
     this.context.stores.session.setState({ meter: null, shift: null });
     this.connection.stop();
+  }
+
+  /** Fare ticks are not stored, so a trip closed locally would keep the fare that it started with. */
+  private storeLastStatus(): void {
+    const { createId, database, stores } = this.context;
+    const { meter } = stores.session.getState();
+    const { status } = stores.meter.getState();
+    if (!meter || !status?.currentTrip) return;
+    // `Database` reports a failure, and runs this before any later transaction.
+    reconcileStatus(database, { meterId: meter.id, status, logEntry: null }, createId).catch(
+      () => undefined,
+    );
   }
 
   private async connect(transport: MeterTransport, module: NearbyModule): Promise<void> {

@@ -181,7 +181,9 @@ export class PaymentService {
 
   private async readFare(tripId: string): Promise<number> {
     const trip = await this.context.database.read(sql => getTrip(sql, tripId));
-    const { state, currentTrip } = await this.collaborators.connection.readStatus();
+    const activity = { tripId, phase: 'readingFare', isRetrying: true } as const;
+    const onRetry = () => this.context.stores.payment.setState({ activity });
+    const { state, currentTrip } = await this.collaborators.connection.readStatus({ onRetry });
     if (state !== 'payment' || !currentTrip || !isSameTrip(currentTrip, getTripKey(trip))) {
       throw new AppError('wrongState', `the meter does not await payment for trip ${tripId}`);
     }
@@ -221,7 +223,8 @@ export class PaymentService {
   private completeApproval({ tripId }: Payment): void {
     const { receipts, synchronizer } = this.collaborators;
     synchronizer.requestFlush();
-    if (this.context.stores.meter.getState().link === 'connected')
-      void receipts.print(tripId, 'receipt');
+    // After iOS has suspended the app, a healthy link is `silent` until the next status.
+    const { link } = this.context.stores.meter.getState();
+    if (link === 'connected' || link === 'silent') void receipts.print(tripId, 'receipt');
   }
 }

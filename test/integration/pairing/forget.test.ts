@@ -34,6 +34,17 @@ it('closes the shift and the trip of a dead meter', async () => {
   expect(getPaymentStatus(await app.getTrip(tripId))).toBe('closedOnMeter');
 });
 
+it('closes a running trip at its last known fare', async () => {
+  const tripId = await app.startTrip();
+  app.meter.core.drive(9_000, 600);
+  await app.settle();
+  await app.dropLink();
+  const { fareMinor } = app.getStatus()!.currentTrip!;
+  await forgetMeter();
+  expect(fareMinor).toBeGreaterThan(40_000);
+  expect(await app.getTrip(tripId)).toMatchObject({ fareMinor });
+});
+
 it('stays paired when the change cannot be stored', async () => {
   app.sql.setDiskFull(true);
   await expect(forgetMeter()).rejects.toMatchObject({ code: 'storageFull' });

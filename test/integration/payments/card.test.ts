@@ -23,6 +23,16 @@ describe('hand-off', () => {
     expect(bank.requests).toEqual([{ amountMinor: FARE_MINOR, reference }]);
   });
 
+  it('prints an approval that arrives while the link is briefly silent', async () => {
+    bank.durationMs = 7_000;
+    await app.waitFor(app.services.payments.payByCard(tripId));
+    app.meter.isSilent = true;
+    await app.clock.advance(8_000);
+    app.meter.isSilent = false;
+    await app.clock.advance(10_000);
+    expect(app.meter.printer.papers).toHaveLength(1);
+  });
+
   it('reads the fare from the meter just before', async () => {
     app.meter.core.memory.currentTrip!.fareMinor = 31_050;
     await app.payByCard(tripId);
