@@ -15,16 +15,22 @@ const seedLong = createTripSeed(
 /** The fare of the newest trip, by which its row is found. */
 const NEWEST_ROW = '348';
 
-function defineTripsFailure(
+/** Chooses 24 December, which has no trips. `runQuery` replaces the database just before. */
+function defineOtherDay(
   getText: (t: Player['t']) => string,
-  runQuery: () => Promise<never>,
+  runQuery?: () => Promise<never>,
 ): Scenario {
   return {
-    seed: seedShift,
+    seed: seedPrinted,
     async play(player) {
-      await player.wait(1_000);
-      player.sql.execute = runQuery;
-      await followLabels(player, t => [t('tabs.Trips'), getText(t)]);
+      await followLabels(player, t => [
+        t('tabs.Trips'),
+        t('trips.chooseDay'),
+        t('trips.showToday'),
+      ]);
+      if (runQuery) player.sql.execute = runQuery;
+      await player.type(player.t('trips.chooseDay'), '2025-12-24');
+      await player.see(getText(player.t));
     },
   };
 }
@@ -65,18 +71,7 @@ export const TRIP_SCENARIOS: Scenarios = {
     t('trips.chooseDay'),
     t('trips.showToday'),
   ]),
-  'trips-empty-day': {
-    seed: seedPrinted,
-    async play(player) {
-      await followLabels(player, t => [
-        t('tabs.Trips'),
-        t('trips.chooseDay'),
-        t('trips.showToday'),
-      ]);
-      await player.type(player.t('trips.chooseDay'), '2026-12-24');
-      await player.see(player.t('trips.emptyDay'));
-    },
-  },
+  'trips-empty-day': defineOtherDay(t => t('trips.emptyDay')),
   'trips-offline': {
     seed: seedPrinted,
     async play(player) {
@@ -85,11 +80,11 @@ export const TRIP_SCENARIOS: Scenarios = {
       await player.see(player.t('banner.lost'));
     },
   },
-  'trips-loading': defineTripsFailure(
-    t => t('trips.today'),
+  'trips-loading': defineOtherDay(
+    () => '24',
     () => new Promise(() => undefined),
   ),
-  'trips-error': defineTripsFailure(
+  'trips-error': defineOtherDay(
     t => t('errors.storageFailed.title'),
     () => Promise.reject(new Error('disk I/O error')),
   ),

@@ -1,6 +1,6 @@
 // The dark card with the main amount.
 
-import { memo, useId, type ReactNode } from 'react';
+import { memo, useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../context/ThemeContext';
@@ -17,9 +17,15 @@ const CURRENCY_WIDTH = 40;
 const Gradient = memo(function Gradient() {
   const { colors } = useTheme();
   const gradientId = useId();
+  const [height, setHeight] = useState(0);
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+    <View
+      aria-hidden
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={StyleSheet.absoluteFill}
+    >
+      {/* Android keeps the shape of a percentage rectangle when the view is resized. */}
+      <Svg key={height} width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={colors.fareCardStart} />

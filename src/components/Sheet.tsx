@@ -9,9 +9,9 @@ import { useContext, useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RegisterSheetContext } from '../context/SheetContext';
 import { useTheme } from '../context/ThemeContext';
 import { CONTROL_MAX_FONT_SCALE, MOTION_DURATION_MS, radii, spacing } from '../theme/theme';
-import { RegisterSheetContext } from './SheetHost';
 import { Text } from './Text';
 
 const ANIMATION = { duration: MOTION_DURATION_MS };

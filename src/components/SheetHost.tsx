@@ -1,12 +1,9 @@
 // Shows bottom sheets above the whole app, and hides the app from screen readers meanwhile.
 
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Unsubscribe } from '../domain/types';
-
-/** A sheet calls this while it is open. */
-export const RegisterSheetContext = createContext<() => Unsubscribe>(() => () => undefined);
+import { IsSheetOpenContext, RegisterSheetContext } from '../context/SheetContext';
 
 export function SheetHost({ children }: { children: ReactNode }) {
   const [sheetCount, setSheetCount] = useState(0);
@@ -16,11 +13,14 @@ export function SheetHost({ children }: { children: ReactNode }) {
   }, []);
   return (
     <RegisterSheetContext value={registerSheet}>
-      <PortalProvider>
-        <View aria-hidden={sheetCount > 0} style={styles.app}>
-          {children}
-        </View>
-      </PortalProvider>
+      <IsSheetOpenContext value={sheetCount > 0}>
+        <PortalProvider>
+          {/* A collapsable view would appear with aria-hidden and re-parent the native navigator. */}
+          <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.app}>
+            {children}
+          </View>
+        </PortalProvider>
+      </IsSheetOpenContext>
     </RegisterSheetContext>
   );
 }

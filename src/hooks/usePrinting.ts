@@ -16,6 +16,8 @@ export function usePrinting(tripId: string) {
     isPrinting: isPrintJobActive(job),
     isDisabled: !isConnected || isPrinterBusy,
     isGuarded,
-    print: (document: PrintDocument) => void receipts.print(tripId, document),
+    print(document: PrintDocument) {
+      if (!isGuarded) void receipts.print(tripId, document);
+    },
   };
 }

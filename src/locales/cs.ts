@@ -22,7 +22,7 @@ export const cs = {
     trips: 'Jízdy',
     cash: 'Hotově',
     card: 'Kartou',
-    closedOnMeter: 'Na taxametru',
+    closedOnMeter: 'Mimo aplikaci',
     takings: 'Tržba',
     distance: 'Ujeto',
     time: 'Čas',
@@ -214,18 +214,18 @@ export const cs = {
     noResult: 'Výsledek nepřišel',
     question: 'Byla platba kartou schválena?',
     questionHint:
-      'Platební aplikace neposlala výsledek. Podívejte se na terminál nebo na jeho lístek, ať zákazník neplatí dvakrát.',
+      'Platební aplikace neposlala výsledek. Podívejte se na terminál nebo na účtenku z něj, ať zákazník neplatí dvakrát.',
     answerYes: 'Ano, schválena',
     answerNo: 'Ne, neprošla',
     retryOrCash: 'Zkuste to znovu, nebo vezměte hotovost.',
     failures: {
-      declined: 'Karta zamítnuta',
+      declined: 'Platba zamítnuta',
       cancelled: 'Platba kartou zrušena',
       error: 'Platba kartou se nezdařila',
     },
     causes: {
       notOpened: 'Platební aplikace se neotevřela.',
-      terminalBusy: 'Terminál je zaneprázdněný.',
+      terminalBusy: 'Terminál právě zpracovává jinou operaci.',
       terminalNotReady: 'Terminál není připravený.',
       locationRequired: 'Platební aplikace potřebuje přístup k poloze.',
       signInRequired: 'Platební aplikace vás odhlásila.',
@@ -259,7 +259,7 @@ export const cs = {
       'Platební aplikace schválila {{amount}} za jízdu {{number}}. Pokud zákazník zaplatil i jinak, vraťte mu peníze v platební aplikaci.',
     failedAfterApproval: 'Platba kartou neprošla',
     failedAfterApprovalHint:
-      'Podle vaší odpovědi byla platba {{amount}} za jízdu {{number}} schválena, podle platební aplikace ale ne.',
+      'Podle vaší odpovědi byla platba {{amount}} za jízdu {{number}} schválena, podle platební aplikace ale ne. Zkontrolujte terminál a požádejte zákazníka o novou platbu.',
     refundDue: 'Zákazník zaplatil dvakrát',
     refundDueHint: 'Jízda {{number}} je zaplacená dvakrát. Vraťte {{amount}} v platební aplikaci.',
     dismiss: 'Rozumím',
@@ -273,7 +273,7 @@ export const cs = {
     refundDue: 'Vrátit peníze',
     noCharge: 'Bez platby',
     notPaid: 'Nezaplaceno',
-    closedOnMeter: 'Na taxametru',
+    closedOnMeter: 'Mimo aplikaci',
   },
   attempt: {
     pending: 'Nedořešeno',
@@ -308,8 +308,8 @@ export const cs = {
     emptyDay: 'V tento den žádná jízda',
     emptyDayHint: 'Vyberte jiný den, nebo se vraťte na dnešek.',
     printed: 'Vytištěno',
-    closedOnMeter: 'Uzavřeno na taxametru',
-    closedOnMeterHint: 'Jízda byla uzavřena tlačítky taxametru, takže Fiakr o žádné platbě neví.',
+    closedOnMeter: 'Uzavřeno mimo aplikaci',
+    closedOnMeterHint: 'Fiakr o žádné platbě za tuto jízdu neví.',
   },
   drivers: {
     empty: 'Pro přihlášení přidejte řidiče',
@@ -320,7 +320,7 @@ export const cs = {
     nameHint: 'Tiskne se na doklady.',
     meterId: 'Číslo řidiče v taxametru',
     meterIdHint: 'Číslo, kterým se řidič hlásí na taxametru, od 1 do 9999.',
-    meterIdLocked: 'Během směny řidiče ho nelze změnit.',
+    meterIdLocked: 'Během směny nelze číslo změnit.',
     onShift: 'Ve směně',
     noSignature: 'Bez podpisu',
     delete: 'Smazat řidiče',
@@ -408,7 +408,7 @@ export const cs = {
     forgetTitle: 'Zapomenout tento taxametr?',
     forgetHint: 'Všechny jízdy v telefonu zůstanou. Spárovat ho můžete kdykoli znovu.',
     forgetOnShiftHint:
-      'Směna tím skončí v telefonu, na taxametru ale ne. Všechny jízdy v telefonu zůstanou.',
+      'Směna i rozjetá jízda tím skončí v telefonu, na taxametru ale ne. Všechny jízdy v telefonu zůstanou.',
     confirmForget: 'Zapomenout',
   },
   about: {
@@ -437,7 +437,7 @@ export const cs = {
     },
     storageFull: {
       title: 'Úložiště telefonu je plné',
-      hint: 'Uvolněte místo a zkuste to znovu. Jízdy, které mezitím odjedete, se z taxametru načtou později.',
+      hint: 'Uvolněte místo a zkuste to znovu. Jízdy, které mezitím odjezdíte, se z taxametru načtou později.',
     },
     databaseTooNew: {
       title: 'Aktualizujte Fiakr',
@@ -451,7 +451,7 @@ export const cs = {
     },
     connectTimeout: {
       title: 'K taxametru se nepodařilo připojit',
-      hint: 'Jděte blíž a zkontrolujte, že k němu není připojený jiný telefon.',
+      hint: 'Přibližte telefon k taxametru a odpojte od něj jiné telefony.',
     },
     linkLost: {
       title: 'Spojení se přerušilo',
@@ -477,7 +477,7 @@ export const cs = {
     },
     unknownTrip: {
       title: 'Tuto jízdu taxametr nezná',
-      hint: 'Vytisknout ji umí jen taxametr, na kterém se jela.',
+      hint: 'Vytisknout ji umí jen taxametr, který ji zaznamenal.',
     },
     outOfPaper: { title: 'V tiskárně došel papír', hint: 'Vložte nový kotouček a tiskněte znovu.' },
     interfaceDisabled: {

@@ -257,7 +257,7 @@ export const en = {
       'The payment app approved {{amount}} for trip {{number}}. If the passenger also paid another way, refund the card in the payment app.',
     failedAfterApproval: 'The card was not charged',
     failedAfterApprovalHint:
-      'You answered that {{amount}} for trip {{number}} was approved, but the payment app says it was not.',
+      'You answered that {{amount}} for trip {{number}} was approved, but the payment app says it was not. Check the terminal and ask the passenger to pay again.',
     refundDue: 'The passenger paid twice',
     refundDueHint: 'Trip {{number}} was paid twice. Refund {{amount}} in the payment app.',
     dismiss: 'Got it',
@@ -307,7 +307,7 @@ export const en = {
     emptyDayHint: 'Choose another day, or go back to today.',
     printed: 'Printed',
     closedOnMeter: 'Closed on meter',
-    closedOnMeterHint: 'The trip was closed with the meter’s keys, so Fiakr knows of no payment.',
+    closedOnMeterHint: 'Fiakr knows of no payment for this trip.',
   },
   drivers: {
     empty: 'Add a driver to log in',
@@ -406,7 +406,7 @@ export const en = {
     forgetTitle: 'Forget this meter?',
     forgetHint: 'All trips stay on the phone. You can pair it again at any time.',
     forgetOnShiftHint:
-      'This ends the shift on the phone, but not on the meter. All trips stay on the phone.',
+      'This ends the shift and any running trip on the phone, but not on the meter. All trips stay on the phone.',
     confirmForget: 'Forget',
   },
   about: {

@@ -163,3 +163,13 @@ describe('the background task', () => {
     expect(app.dependencies.backgroundTask.notification).toBeNull();
   });
 });
+
+test('a failed read of the shift says so and can be retried', async () => {
+  const app = await renderApp(seedBusyShift);
+  const execute = jest.spyOn(app.sql, 'execute').mockRejectedValue(new Error('disk I/O error'));
+  await app.simulate(() => app.dependencies.lifecycle.setState('foreground'));
+  expect(screen.getByText('Phone storage is not working')).toBeOnTheScreen();
+  execute.mockRestore();
+  await app.tap('Try again');
+  expect(screen.getByText('2 116 Kč')).toBeOnTheScreen();
+});

@@ -132,3 +132,46 @@ describe('a late approval after cash', () => {
     expect(screen.getByText('Refund due · not printed')).toBeOnTheScreen();
   });
 });
+
+describe('the second tap of a double tap', () => {
+  test('on an address’s Save does not take cash', async () => {
+    const app = await openPayment();
+    await app.tap(/Edit destination address/);
+    await app.tap('Save', 150);
+    await app.tap('Cash');
+    expect(app.meter.core.memory.state).toBe('payment');
+  });
+
+  test('on a payment message does not stop the next trip', async () => {
+    const app = await openPayment({ nextOutcome: 'chargedButCancelled' });
+    await app.tap('Card', RESULT_DELAY_MS);
+    await app.tap('Cash');
+    await app.tap('Start trip');
+    await app.simulate(() => app.dependencies.paymentApps.bank_mpos.deliverTrueResult());
+    await app.tap('Got it', 150);
+    await app.tap('Stop');
+    expect(app.meter.core.memory.state).toBe('occupied');
+  });
+});
+
+test('an approval over a slow database never shows the question', async () => {
+  const app = await openPayment();
+  const execute = app.sql.execute.bind(app.sql);
+  app.sql.execute = async (...parameters) => {
+    await new Promise(resolve => app.dependencies.clock.schedule(resolve, 5));
+    return execute(...parameters);
+  };
+  await app.tap('Card', 1);
+  for (let elapsedMs = 0; elapsedMs < 2_000; elapsedMs += 10) {
+    expect(screen.queryByText('Was the card payment approved?')).toBeNull();
+    await app.wait(10);
+  }
+  expect(screen.getByText('Card payment approved')).toBeOnTheScreen();
+});
+
+test('Card shows its retry while the fare cannot be read', async () => {
+  const app = await openPayment();
+  app.meter.faults.add('command', { kind: 'lose' }, 2);
+  await app.tap('Card', 6_000);
+  expect(getControl('Retrying…')).toBeBusy();
+});

@@ -22,7 +22,7 @@ function PrintButton({ tripId }: { tripId: string }) {
   const props = {
     icon: PrinterIcon,
     label: t('print.receipt'),
-    isDisabled: isDisabled || isGuarded,
+    isDisabled,
     onPress: () => print('receipt'),
   };
   return (
@@ -30,7 +30,7 @@ function PrintButton({ tripId }: { tripId: string }) {
       {isNarrow ? (
         <IconButton {...props} />
       ) : (
-        <Button variant="link" {...props} style={styles.link} />
+        <Button variant="link" {...props} isGuarded={isGuarded} style={styles.link} />
       )}
     </View>
   );

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { LogOutIcon } from '../../components/icons';
 import { LinkBadge } from '../../components/LinkBadge';
+import { QueryFallback } from '../../components/QueryFallback';
 import { RouteCard } from '../../components/RouteCard';
 import { Screen } from '../../components/Screen';
 import { StatTiles } from '../../components/StatTiles';
@@ -58,7 +59,7 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
   const isLost = useAppStore('meter', ({ link }) => link === 'lost');
   const pending = useAppStore('control', control => control.pending);
   const hasStatus = useAppStore('meter', ({ status }) => status !== null);
-  const { trips, openTrip, lastTrip, state } = useShiftTrips(shift.id);
+  const { query, trips, openTrip, lastTrip, state } = useShiftTrips(shift.id);
 
   const shownLastTrip = state === 'free' ? lastTrip : undefined;
   const payment = openTrip && getSettlingPayment(openTrip.payments);
@@ -97,7 +98,12 @@ export function ShiftPanel({ shift, onPaymentDue }: Props) {
   return (
     <Screen header={header} footer={footer}>
       <LiveFareCard />
-      {hasStatus && state !== 'free' ? <LiveTripStats /> : <ShiftTotals trips={trips} />}
+      {hasStatus && state !== 'free' ? (
+        <LiveTripStats />
+      ) : (
+        !query.hasFailed && <ShiftTotals trips={trips} />
+      )}
+      {query.hasFailed && <QueryFallback query={query} />}
       <PendingPaymentNotice currentTripId={openTrip?.id} />
       {openTrip && <RouteCard trip={openTrip} detail="time" />}
       {shownLastTrip && <LastTripCard trip={shownLastTrip} />}

@@ -1,6 +1,5 @@
 // The buttons that start, pause, resume and stop a trip.
 
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,9 +34,8 @@ export function TripControls({ action, state, trip }: Props) {
   const lastTariff = useAppStore('meter', ({ status }) => status?.lastTrip?.tariff);
   const pending = useAppStore('control', control => control.pending);
   const [chosenTariff, setChosenTariff] = useState<number>();
-  const isFocused = useIsFocused();
   const tripStart = useAppStore('meter', ({ status }) => status?.currentTrip?.startedAt);
-  const isGuarded = useTapGuard(`${state} ${tripStart} ${isFocused}`);
+  const isGuarded = useTapGuard(`${state} ${tripStart}`);
 
   function getCommandProps(
     name: 'start' | 'pause' | 'resume' | 'stop',

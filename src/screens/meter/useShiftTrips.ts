@@ -13,7 +13,8 @@ function getStoredState(trip: Trip | undefined): MeterState {
 
 /** Until the meter answers after a launch, `state` is the last one that was stored. */
 export function useShiftTrips(shiftId: string) {
-  const trips = useShiftDetail(shiftId).data?.trips ?? [];
+  const query = useShiftDetail(shiftId);
+  const trips = query.data?.trips ?? [];
   const meterState = useAppStore('meter', ({ status }) => status?.state);
   const currentStart = useAppStore('meter', ({ status }) => status?.currentTrip?.startedAt);
   const lastStart = useAppStore('meter', ({ status }) => status?.lastTrip?.startedAt);
@@ -25,5 +26,5 @@ export function useShiftTrips(shiftId: string) {
   const lastTrip = trips.find(
     trip => trip.settlement !== null && (!meterState || trip.startAt === lastStart),
   );
-  return { trips, openTrip, lastTrip, state: meterState ?? getStoredState(openTrip) };
+  return { query, trips, openTrip, lastTrip, state: meterState ?? getStoredState(openTrip) };
 }

@@ -22,8 +22,9 @@ export function MethodChoice({ trip }: { trip: TripWithPayments }) {
   const route = useAppStore('settings', settings => settings.paymentRoute);
   const isConnected = useAppStore('meter', meter => meter.link === 'connected');
   const phase = useAppStore('payment', ({ activity }) => activity?.phase);
+  const isRetrying = useAppStore('payment', ({ activity }) => activity?.isRetrying);
   const availability = useRouteAvailability(route);
-  const isGuarded = useTapGuard(`${availability} ${phase}`, { guardsMount: true });
+  const isGuarded = useTapGuard(`${availability} ${phase}`);
 
   const hasCard = route !== 'none' && (availability ?? 'available') === 'available';
   const lastAttempt = trip.payments.at(-1);
@@ -45,7 +46,7 @@ export function MethodChoice({ trip }: { trip: TripWithPayments }) {
         <Button
           isLarge
           icon={CreditCardIcon}
-          label={isCardBusy ? t('payment.readingFare') : cardLabel}
+          label={isCardBusy ? t(isRetrying ? 'common.retrying' : 'payment.readingFare') : cardLabel}
           isBusy={isCardBusy}
           isDisabled={!isConnected || phase !== undefined}
           isGuarded={isGuarded}

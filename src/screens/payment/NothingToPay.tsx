@@ -14,7 +14,7 @@ export function NothingToPay({ trip }: { trip: Trip }) {
   const { controls } = useServices();
   const action = useMeterAction();
   const isRetrying = useAppStore('control', control => control.pending?.isRetrying);
-  const isGuarded = useTapGuard(trip.id, { guardsMount: true });
+  const isGuarded = useTapGuard();
   const footer = (
     <>
       <ErrorNotice code={action.errorCode} />

@@ -9,7 +9,7 @@ import { useServices } from '../../context/RuntimeContext';
 import { getPaymentsToRefund } from '../../domain/tripPayments';
 import { useFormats } from '../../hooks/useFormats';
 import { useQuery } from '../../hooks/useQuery';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import { useRecentChange } from '../../hooks/useRecentChange';
 
 export function PaymentNoticeSheet() {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function PaymentNoticeSheet() {
     }, [payments, trips]),
   );
   const key = `${data?.payment.id} ${data?.payment.notice}`;
-  const isGuarded = useTapGuard(key);
+  const isGuarded = useRecentChange(key);
   if (!data?.payment.notice || key === dismissedKey) return null;
 
   const { payment, trip } = data;

@@ -32,7 +32,7 @@ export function PaymentSuccess({ trip, payment, onDone }: Props) {
   const { formatMoney } = useFormats();
   const { contentWidth } = useScreenSize();
   const printing = usePrinting(trip.id);
-  const isGuarded = useTapGuard(payment.id, { guardsMount: true });
+  const isGuarded = useTapGuard();
   const isPrinted = trip.state === 'printed';
   const code = payment.authCode ?? payment.terminalRef;
   useAnnouncement(t('payment.approved'));

@@ -8,6 +8,7 @@ import { ErrorNotice, Notice } from '../../components/Notice';
 import { useAppStore, useServices } from '../../context/RuntimeContext';
 import type { Payment, Trip } from '../../domain/types';
 import { useAction } from '../../hooks/useAction';
+import { useRecentChange } from '../../hooks/useRecentChange';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { PaymentLayout } from './PaymentLayout';
 
@@ -16,11 +17,14 @@ export function PendingPayment({ trip, payment }: { trip: Trip; payment: Payment
   const { payments } = useServices();
   const action = useAction();
   const [answer, setAnswer] = useState<boolean>();
-  const isWaiting = useAppStore(
+  const isHandOffActive = useAppStore(
     'payment',
     ({ activity }) => activity?.phase === 'readingFare' || activity?.phase === 'awaitingResult',
   );
-  const isGuarded = useTapGuard(String(isWaiting), { guardsMount: true });
+  // The hand-off ends before its result has been reloaded, and the question must not flash meanwhile.
+  const hasJustEnded = useRecentChange(isHandOffActive);
+  const isWaiting = isHandOffActive || hasJustEnded;
+  const isGuarded = useTapGuard(String(isWaiting));
 
   if (isWaiting) {
     const footer = (

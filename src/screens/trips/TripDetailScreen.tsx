@@ -64,7 +64,7 @@ function Documents({ trip, shift, signature }: TripDetail) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isNarrow } = useScreenSize();
-  const { isDisabled, isGuarded, print } = usePrinting(trip.id);
+  const { isDisabled, print } = usePrinting(trip.id);
   return (
     <Card>
       <Row
@@ -87,7 +87,7 @@ function Documents({ trip, shift, signature }: TripDetail) {
           title={t('print.tripRecord')}
           titleColor="accent"
           trailing={null}
-          isDisabled={isDisabled || isGuarded}
+          isDisabled={isDisabled}
           onPress={() => print('tripRecord')}
         />
       )}
@@ -145,5 +145,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.m,
+    marginBottom: spacing.xs,
   },
 });
