@@ -2,7 +2,7 @@
 
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium, type Browser } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -18,7 +18,9 @@ function findExecutable(): string {
   return executable;
 }
 
-export function launchBrowser(): Promise<Browser> {
+export async function launchBrowser(): Promise<Browser> {
+  // Imported on demand: loading Playwright crashes the benchmarks that run without WebAssembly.
+  const { chromium } = await import('playwright-core');
   return chromium.launch({
     executablePath: findExecutable(),
     args: ['--disable-quic', '--font-render-hinting=none'],
