@@ -462,8 +462,8 @@ export const en = {
     },
     wrongPin: { title: 'Wrong PIN', hint: 'Enter it again.' },
     unknownDriver: {
-      title: 'The meter does not know this driver ID',
-      hint: 'Check the ID in Drivers, or ask your installer.',
+      title: 'The meter has no such driver ID',
+      hint: 'Check it in Drivers, or ask your installer.',
     },
     otherDriverLoggedIn: {
       title: 'Another driver is logged in',
